@@ -1,0 +1,14 @@
+/** Runs a callable in this process, as `caller` (null: signed out), against the emulated Firestore. */
+export function callFunction(
+  callable,
+  caller: { id: string; email: string } | null,
+  data: unknown,
+) {
+  const auth = caller === null ? undefined : { uid: caller.id, token: { email: caller.email } };
+  return callable.run({ auth, data });
+}
+
+/** For `rejects.toMatchObject`: the error with which a callable reports the `AppError` code `code`. */
+export function buildRefusal(code: string, parameters: Record<string, string> = {}) {
+  return { details: { code, parameters } };
+}

@@ -1,0 +1,2 @@
+// Jest does not compile Tailwind: class names stay plain props.
+export {};

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+
+export type WhatsappSetupParamList = {
+  WhatsappSetup: undefined;
+};
+
+export function renderWhatsappSetupRoutes(): ReactElement | null {
+  return null;
+}

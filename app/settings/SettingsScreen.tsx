@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SafeArea } from '@/components/ui/SafeArea';
+import { TabHeader } from '@/components/ui/TabHeader';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SafeArea>
+      <TabHeader title={t('common.tabs.Settings')} />
+    </SafeArea>
+  );
+}

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+
+export type TemplateParamList = {
+  Templates: undefined;
+};
+
+export function renderTemplateRoutes(): ReactElement | null {
+  return null;
+}

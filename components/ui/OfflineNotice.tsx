@@ -1,0 +1,13 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { Banner } from './Banner';
+
+/** Says why a screen's edits are disabled. Shows nothing while online. */
+export function OfflineNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  return useIsOnline() ? null : <Banner icon={WifiOff} message={t('common.needsConnection')} />;
+}

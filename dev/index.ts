@@ -1,0 +1,56 @@
+import { App } from '@/app/App';
+import { createCoreServices } from '@/services/createCoreServices';
+import type { Services } from '@/services/Services';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { initializeApp } from 'firebase/app';
+import {
+  browserLocalPersistence,
+  connectAuthEmulator,
+  getReactNativePersistence,
+  initializeAuth,
+} from 'firebase/auth';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+
+import { createFakeCallPort } from './fakes/createFakeCallPort';
+import { derivePort, PROJECT_ID, REGION, type PortName } from './settings';
+
+const isBrowser = Platform.OS === 'web';
+
+/** The emulators and simulators run on the computer that serves this bundle. */
+const bundleUrl = new URL(
+  isBrowser ? window.location.origin : `http://${Constants.expoConfig?.hostUri}`,
+);
+
+function getServerPort(name: PortName): number {
+  return derivePort(Number(bundleUrl.port), name);
+}
+
+function getServerUrl(name: PortName): string {
+  return `http://${bundleUrl.hostname}:${getServerPort(name)}`;
+}
+
+const firebaseApp = initializeApp({ apiKey: 'emulator', projectId: PROJECT_ID });
+
+const auth = initializeAuth(firebaseApp, {
+  persistence: isBrowser ? browserLocalPersistence : getReactNativePersistence(AsyncStorage),
+});
+connectAuthEmulator(auth, getServerUrl('auth'), { disableWarnings: true });
+
+const firestore = getFirestore(firebaseApp);
+connectFirestoreEmulator(firestore, bundleUrl.hostname, getServerPort('firestore'));
+
+const services: Services = {
+  ...createCoreServices({
+    auth,
+    firestore,
+    functionsUrl: `${getServerUrl('functions')}/${PROJECT_ID}/${REGION}`,
+    databaseName: 'tresen-dev.db',
+  }),
+  calls: createFakeCallPort(getServerUrl('phone')),
+};
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,36 @@
+/** Settings that the dev entry and the dev scripts share. */
+
+export const PROJECT_ID = 'demo-tresen';
+export const REGION = 'europe-west3';
+export const DEFAULT_APP_PORT = 7400;
+
+const PORT_NAMES = [
+  'app',
+  'customerPage',
+  'auth',
+  'firestore',
+  'firestoreWebsocket',
+  'functions',
+  'hub',
+  'logging',
+  'eventarc',
+  'tasks',
+  'metadata',
+  'testBackend',
+  'whatsapp',
+  'smtp',
+  'imap',
+  'mailControl',
+  'phone',
+  'push',
+  'sipWebsocket',
+] as const;
+
+export type PortName = (typeof PORT_NAMES)[number];
+
+export const BACKEND_PORT_NAMES = PORT_NAMES.filter((name) => name !== 'app');
+
+/** All ports follow the app's, so the dev entry finds them from the address it was loaded from. */
+export function derivePort(appPort: number, name: PortName): number {
+  return appPort + PORT_NAMES.indexOf(name);
+}

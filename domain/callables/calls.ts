@@ -1,0 +1,1 @@
+export const CALL_ERROR_CODES = ['microphone_denied'] as const;

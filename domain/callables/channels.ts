@@ -1,0 +1,1 @@
+export const CHANNEL_ERROR_CODES = ['channel_not_connected'] as const;

@@ -1,0 +1,1 @@
+export const CONTACT_ERROR_CODES = ['identity_taken'] as const;

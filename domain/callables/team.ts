@@ -1,0 +1,1 @@
+export const TEAM_ERROR_CODES = ['last_admin'] as const;

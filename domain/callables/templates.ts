@@ -1,0 +1,1 @@
+export const TEMPLATE_ERROR_CODES = ['template_name_taken'] as const;

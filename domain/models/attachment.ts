@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import { idSchema } from './common';
+
+export const MAX_ATTACHMENT_BYTES = 25 * 1024 * 1024;
+
+export const attachmentSchema = z.object({
+  id: idSchema,
+  kind: z.enum(['image', 'video', 'audio', 'document']),
+  fileName: z.string(),
+  mimeType: z.string(),
+  /** Null until a download reports the size. */
+  sizeBytes: z.number().nullable(),
+  /** Only a `ready` attachment has bytes in the attachment store. */
+  state: z.enum(['downloading', 'ready', 'too_large', 'unavailable']),
+  /** Pixel size of the thumbnail; null when there is none. */
+  thumbnail: z.object({ width: z.number(), height: z.number() }).nullable(),
+});
+
+export type Attachment = z.infer<typeof attachmentSchema>;
+
+export function getAttachmentKind(mimeType: string): Attachment['kind'] {
+  const [mediaType] = mimeType.toLowerCase().split('/');
+  const isMedia = mediaType === 'image' || mediaType === 'video' || mediaType === 'audio';
+  return isMedia ? mediaType : 'document';
+}

@@ -1,0 +1,58 @@
+import { cleanTypedText, isProviderUserId } from './addresses';
+import type { Contact } from '../models/contact';
+
+const MAX_SEARCH_TERM_COUNT = 8;
+const NUMBER_QUERY_PATTERN = /^[\s()+./-]*\d[\d\s()+./-]*$/;
+
+/** Letters that Unicode does not decompose into a base letter and a mark. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+};
+
+/** Lowercase and without diacritics: "Müller" becomes "muller". */
+export function foldText(text: string): string {
+  return cleanTypedText(text)
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/\p{M}/gu, '')
+    .replace(/’/g, "'")
+    .replace(/[ßæœøłđı]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
+}
+
+/** "Müller" has the spellings "muller" and "mueller". */
+function listSpellings(text: string): string[] {
+  const expandedText = text.normalize('NFC').replace(/[äöü]/gi, '$&e');
+  return [...new Set([foldText(text), foldText(expandedText)])];
+}
+
+/** The text in which `parseSearchQuery`'s terms are looked up as substrings. */
+export function createSearchText(contact: Contact): string {
+  const addresses = contact.identities.map((identity) => identity.address);
+  const fields = [
+    contact.name,
+    contact.profileName ?? '',
+    contact.company ?? '',
+    ...contact.tags,
+    ...addresses,
+  ];
+  const spellings = fields.filter((field) => !isProviderUserId(field)).flatMap(listSpellings);
+  return [...new Set(spellings)].join(' ');
+}
+
+/** A contact matches if its search text contains one spelling of every returned term. */
+export function parseSearchQuery(query: string): string[][] {
+  const text = cleanTypedText(query);
+  if (NUMBER_QUERY_PATTERN.test(text)) {
+    // "0151 …" and "0049 151 …" are stored as "+49151…".
+    const digits = text.replace('(0)', '').replace(/\D/g, '');
+    return [[text, digits.replace(/^0{1,2}(?=[1-9])/, '')]];
+  }
+  const words = text.split(/\s+/).filter((word) => word !== '');
+  return words.slice(0, MAX_SEARCH_TERM_COUNT).map(listSpellings);
+}

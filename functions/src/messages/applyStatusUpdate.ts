@@ -1,0 +1,81 @@
+import type { Message, SendError } from '@/domain/models/message';
+import { advanceStatus } from '@/domain/rules/messageStatus';
+import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
+
+import { prepareReopening, requireConversation } from '../conversations/conversationDocuments';
+import { getMessages } from '../core/collections';
+import { addGuardedUpdate, requireDocument, retryOnConflict } from '../core/documents';
+import { firestore } from '../core/firebaseAdmin';
+import { getReceiptReference, type Receipt } from '../routing/receipts';
+
+export interface StatusUpdate {
+  status: 'sent' | 'delivered' | 'read' | 'failed';
+  attemptNumber: number;
+  /** The reason, when `status` is `failed`. */
+  error?: SendError;
+  providerMessageId?: string;
+}
+
+function getMessageChanges(message: Message, update: StatusUpdate): Partial<Message> {
+  if (update.attemptNumber !== message.attemptNumber) {
+    return {};
+  }
+  const status = advanceStatus(message.status, update.status);
+  const { providerMessageId } = update;
+  return {
+    ...(status !== message.status && { status, error: update.error ?? null }),
+    ...(providerMessageId !== undefined &&
+      message.providerMessageId === null && { providerMessageId }),
+  };
+}
+
+/** A failure reopens the conversation and marks its row. A later delivery removes the mark. */
+async function addFailureMark(
+  batch: WriteBatch,
+  message: Message,
+  isFailed: boolean,
+): Promise<void> {
+  const conversation = await requireConversation(message.workspaceId, message.conversationId);
+  if (!isFailed) {
+    addGuardedUpdate(batch, conversation, { failedMessageIds: FieldValue.arrayRemove(message.id) });
+    return;
+  }
+  const canReopen = (await prepareReopening(batch, conversation)) === conversation;
+  addGuardedUpdate(batch, conversation, {
+    failedMessageIds: FieldValue.arrayUnion(message.id),
+    ...(canReopen && { status: 'open' }),
+  });
+}
+
+/** Applies a provider's report to the outbound message that `receipt` leads to, and returns that message. */
+export function applyStatusUpdate(
+  workspaceId: string,
+  receipt: Receipt,
+  update: StatusUpdate,
+): Promise<Message> {
+  const messageReference = getMessages(workspaceId, receipt.conversationId).doc(receipt.entryId);
+
+  return retryOnConflict(async () => {
+    const document = await requireDocument(messageReference);
+    const changes = getMessageChanges(document.data, update);
+    if (Object.keys(changes).length === 0) {
+      return document.data;
+    }
+    const message = { ...document.data, ...changes };
+
+    const batch = firestore.batch();
+    addGuardedUpdate(batch, document, changes);
+    if (typeof changes.providerMessageId === 'string') {
+      batch.set(
+        getReceiptReference(workspaceId, message.channel, changes.providerMessageId),
+        receipt,
+      );
+    }
+    const isFailed = message.status === 'failed';
+    if (isFailed !== (document.data.status === 'failed')) {
+      await addFailureMark(batch, message, isFailed);
+    }
+    await batch.commit();
+    return message;
+  });
+}

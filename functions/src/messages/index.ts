@@ -1,0 +1,3 @@
+export { recoverStalledSends } from './recoverStalledSends';
+export { retryMessage } from './retryMessage';
+export { sendMessage } from './sendMessage';

@@ -1,0 +1,16 @@
+import * as Haptics from 'expo-haptics';
+
+import { logError } from './logError';
+
+const HAPTIC_EFFECTS = {
+  selection: () => Haptics.selectionAsync(),
+  send: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+};
+
+export function playHaptic(effect: keyof typeof HAPTIC_EFFECTS): void {
+  HAPTIC_EFFECTS[effect]().catch((error: unknown) =>
+    logError(`Haptic effect ${effect} failed`, error),
+  );
+}

@@ -1,0 +1,18 @@
+import type { AuthApi } from './api/authApi';
+import type { DocumentApi } from './api/documentApi';
+import type { FunctionsApi } from './api/functionsApi';
+import type { Cache } from './cache/cache';
+import type { CallPort } from './device/calls/callPort';
+import type { ConnectivityPort } from './device/connectivity';
+import type { SubscriptionState } from './sync/subscriptionState';
+
+/** Everything outside the app's own code. Each entry point builds one and hands it to `App`. */
+export interface Services {
+  auth: AuthApi;
+  documents: DocumentApi;
+  functions: FunctionsApi;
+  cache: Cache;
+  subscriptionState: SubscriptionState;
+  connectivity: ConnectivityPort;
+  calls: CallPort;
+}

@@ -1,0 +1,15 @@
+export interface AuthUser {
+  uid: string;
+  email: string;
+}
+
+/** Every method rejects with an `AppError`. */
+export interface AuthApi {
+  watchUser(onUser: (user: AuthUser | null) => void): () => void;
+  signIn(email: string, password: string): Promise<void>;
+  createAccount(email: string, password: string): Promise<void>;
+  sendPasswordReset(email: string, languageCode: string): Promise<void>;
+  reauthenticate(password: string): Promise<void>;
+  getIdToken(): Promise<string>;
+  signOut(): Promise<void>;
+}

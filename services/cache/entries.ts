@@ -1,0 +1,46 @@
+import type { CallLog } from '@/domain/models/callLog';
+import type { Message } from '@/domain/models/message';
+import type { Note } from '@/domain/models/note';
+
+import { upsertRows, type Database, type SyncedRow } from './database';
+import type { SyncedDocument } from '../api/documentApi';
+
+function toEntryRow(
+  type: 'message' | 'call' | 'note',
+  document: SyncedDocument<Message | CallLog | Note>,
+  createdAt: number,
+  storedAt = createdAt,
+): SyncedRow {
+  return {
+    type,
+    id: document.id,
+    conversation_id: document.data.conversationId,
+    created_at: createdAt,
+    stored_at: storedAt,
+    updated_at: document.updatedAt,
+    data: JSON.stringify(document.data),
+  };
+}
+
+export function storeMessages(
+  database: Database,
+  documents: SyncedDocument<Message>[],
+): Promise<void> {
+  const rows = documents.map((document) =>
+    toEntryRow('message', document, document.data.createdAt, document.data.storedAt),
+  );
+  return upsertRows(database, 'entries', rows);
+}
+
+export function storeCallLogs(
+  database: Database,
+  documents: SyncedDocument<CallLog>[],
+): Promise<void> {
+  const rows = documents.map((document) => toEntryRow('call', document, document.data.startedAt));
+  return upsertRows(database, 'entries', rows);
+}
+
+export function storeNotes(database: Database, documents: SyncedDocument<Note>[]): Promise<void> {
+  const rows = documents.map((document) => toEntryRow('note', document, document.data.createdAt));
+  return upsertRows(database, 'entries', rows);
+}

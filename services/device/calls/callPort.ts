@@ -1,0 +1,1 @@
+export type CallPort = Record<string, never>;

@@ -1,0 +1,5 @@
+import type { CallPort } from './callPort';
+
+export function createNativeCallPort(): CallPort {
+  return {};
+}

@@ -1,0 +1,52 @@
+import pLimit from 'p-limit';
+
+import { listTimelineConversationIds } from '@/domain/models/conversation';
+
+import { runOnCacheChange } from './runOnCacheChange';
+import { createContactStream, createTimelineStreams } from './streams';
+import { runWithRetry, type SyncContext } from './syncContext';
+import { refreshDocuments, refreshStream } from './syncStream';
+import { markPrefetched, readPrefetchCandidates, type PrefetchCandidate } from '../cache/prefetch';
+
+const PREFETCHED_CONVERSATION_COUNT = 30;
+const PREFETCH_CONCURRENCY = 3;
+
+async function prefetchTimeline(context: SyncContext, candidate: PrefetchCandidate): Promise<void> {
+  const { conversation } = candidate;
+  const streams = createTimelineStreams(
+    conversation.workspaceId,
+    listTimelineConversationIds(conversation),
+  );
+  await Promise.all(streams.map((stream) => refreshStream(context, stream)));
+  if (!context.signal.aborted) {
+    await context.cache.write([], (database) => markPrefetched(database, candidate));
+  }
+}
+
+async function prefetchChangedConversations(
+  context: SyncContext,
+  workspaceId: string,
+): Promise<void> {
+  const candidates = await context.cache.read((database) =>
+    readPrefetchCandidates(database, PREFETCHED_CONVERSATION_COUNT),
+  );
+  // In a large workspace, paging reaches the contacts of the newest conversations much later.
+  const missingContactIds = candidates
+    .filter((candidate) => !candidate.hasContact)
+    .map((candidate) => candidate.conversation.contactId);
+  await refreshDocuments(context, createContactStream(workspaceId), missingContactIds);
+
+  const limitConcurrency = pLimit(PREFETCH_CONCURRENCY);
+  await Promise.all(
+    candidates.map((candidate) => limitConcurrency(prefetchTimeline, context, candidate)),
+  );
+}
+
+/** Keeps the first open conversations readable offline, before anyone opens them. */
+export function prefetchInbox(context: SyncContext, workspaceId: string): Promise<void> {
+  return runOnCacheChange(context, 'conversations', () =>
+    runWithRetry(context, 'prefetch inbox', () =>
+      prefetchChangedConversations(context, workspaceId),
+    ),
+  );
+}

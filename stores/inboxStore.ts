@@ -1,0 +1,43 @@
+import { create } from 'zustand';
+
+import type { Recipient } from '@/domain/models/conversation';
+import type { InboxFilter } from '@/services/cache/inbox';
+
+export interface ConversationTarget {
+  contactId: string;
+  /** An existing conversation, or `getNextConversationId(contact)` for one that the first send starts. */
+  conversationId: string;
+  /** Preselects where the reply goes. */
+  recipient?: Recipient;
+}
+
+interface InboxState {
+  filter: InboxFilter;
+  /** The conversation that is open: beside the list on a tablet, above it on a phone. */
+  selection: ConversationTarget | null;
+}
+
+export const DEFAULT_INBOX_FILTER: InboxFilter = {
+  assignment: 'all',
+  status: 'open',
+  channel: null,
+  order: 'newest',
+  searchQuery: '',
+};
+
+export const useInboxStore = create<InboxState>(() => ({
+  filter: DEFAULT_INBOX_FILTER,
+  selection: null,
+}));
+
+export function updateInboxFilter(changes: Partial<InboxFilter>): void {
+  useInboxStore.setState(({ filter }) => ({ filter: { ...filter, ...changes } }));
+}
+
+export function selectConversation(selection: ConversationTarget | null): void {
+  useInboxStore.setState({ selection });
+}
+
+export function resetInbox(): void {
+  useInboxStore.setState(useInboxStore.getInitialState());
+}
