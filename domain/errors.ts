@@ -9,6 +9,7 @@ import { CONVERSATION_ERROR_CODES } from './callables/conversations';
 import { MESSAGE_ERROR_CODES } from './callables/messages';
 import { TEAM_ERROR_CODES } from './callables/team';
 import { TEMPLATE_ERROR_CODES } from './callables/templates';
+import { WHATSAPP_CHANNEL_ERROR_CODES } from './callables/whatsappChannel';
 
 export const errorCodeSchema = z.enum([
   'unauthenticated',
@@ -33,6 +34,7 @@ export const errorCodeSchema = z.enum([
   ...MESSAGE_ERROR_CODES,
   ...TEAM_ERROR_CODES,
   ...TEMPLATE_ERROR_CODES,
+  ...WHATSAPP_CHANNEL_ERROR_CODES,
 ]);
 
 /** The form in which an `AppError` travels from a function to the app. */

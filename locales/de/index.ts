@@ -14,6 +14,7 @@ import settings from './settings.json';
 import signIn from './signIn.json';
 import team from './team.json';
 import templates from './templates.json';
+import whatsappSetup from './whatsappSetup.json';
 
 export const de = {
   account,
@@ -32,4 +33,5 @@ export const de = {
   signIn,
   team,
   templates,
+  whatsappSetup,
 };

@@ -14,6 +14,7 @@ import settings from './settings.json';
 import signIn from './signIn.json';
 import team from './team.json';
 import templates from './templates.json';
+import whatsappSetup from './whatsappSetup.json';
 
 export const en = {
   account,
@@ -32,4 +33,5 @@ export const en = {
   signIn,
   team,
   templates,
+  whatsappSetup,
 };

@@ -8,6 +8,7 @@ import conversations from './conversations.json';
 import messages from './messages.json';
 import team from './team.json';
 import templates from './templates.json';
+import whatsappChannel from './whatsappChannel.json';
 
 export const errors = {
   ...accounts,
@@ -20,4 +21,5 @@ export const errors = {
   ...messages,
   ...team,
   ...templates,
+  ...whatsappChannel,
 };

@@ -1,0 +1,1 @@
+export const WHATSAPP_CHANNEL_ERROR_CODES = [] as const;
