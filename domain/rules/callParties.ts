@@ -1,0 +1,30 @@
+import type { CountryCode } from 'libphonenumber-js';
+
+import { isPhoneNumber, normalizeProviderNumber, parseTypedPhone } from './addresses';
+import type { Direction } from '../models/common';
+import type { Contact } from '../models/contact';
+
+/** Swaps a pair for an outbound call: [customer, shop] becomes [from, to], and the reverse. */
+export function orderCallParties(
+  direction: Direction,
+  [first, second]: [string, string],
+): [string, string] {
+  return direction === 'inbound' ? [first, second] : [second, first];
+}
+
+/** The E.164 form of a number that the phone network reports, or null for a withheld one. */
+export function parseCallerId(callerId: string, defaultCountry: CountryCode): string | null {
+  if (!/^\+?\d{3,20}$/.test(callerId)) {
+    return null;
+  }
+  return callerId.startsWith('0')
+    ? parseTypedPhone(callerId, defaultCountry)
+    : normalizeProviderNumber(callerId);
+}
+
+/** The contact's phone numbers, followed by its other WhatsApp numbers. */
+export function listCallableNumbers({ identities }: Pick<Contact, 'identities'>): string[] {
+  const phoneIdentities = identities.filter((identity) => identity.channel === 'phone');
+  const addresses = [...phoneIdentities, ...identities].map((identity) => identity.address);
+  return [...new Set(addresses)].filter(isPhoneNumber);
+}
