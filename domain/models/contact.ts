@@ -60,3 +60,8 @@ export function buildContact(
     ...fields,
   };
 }
+
+/** A removed contact without its personal data. */
+export function buildContactTombstone(contact: Contact): Contact {
+  return { ...contact, name: '', profileName: null, company: null, tags: [], identities: [] };
+}

@@ -1,28 +1,40 @@
-import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js';
+import {
+  getCountryCallingCode,
+  isValidPhoneNumber,
+  parsePhoneNumberFromString,
+  type CountryCode,
+} from 'libphonenumber-js';
 
 import type { ChannelType } from '../models/common';
 import type { ContactIdentity } from '../models/contact';
 
 const MAX_EMAIL_LENGTH = 254;
-const EMAIL_PATTERN = /^[^\s@<>(),;:"\\]+@[^\s@<>(),;:"\\.]+(\.[^\s@<>(),;:"\\.]+)+$/;
+const EMAIL_PATTERN = /^[^\s\p{Cc}@<>(),;:"\\]+@[\p{L}\p{M}\d_-]+(\.[\p{L}\p{M}\d_-]+)+$/u;
 
 /** Removes what copying adds: direction marks, zero-width characters and full-width forms. */
 export function cleanTypedText(input: string): string {
   return input
-    .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
+    .normalize('NFKC')
     .trim();
 }
 
 export function normalizeEmail(address: string): string {
-  return cleanTypedText(address).toLowerCase();
+  // Some letters have a composed form only in lowercase.
+  return cleanTypedText(address).toLowerCase().normalize('NFC');
 }
 
-/** Accepts a bare address, a mailto: link and "Name <address>". Returns null for invalid input. */
+/**
+ * Accepts a bare address, a mailto: link and "Name <address>", also with the punctuation that ends a
+ * sentence or list item. Returns null for invalid input.
+ */
 export function parseTypedEmail(input: string): string | null {
   const address = normalizeEmail(input)
+    .replace(/[.,;]$/, '')
     .replace(/^[^<>]*<([^<>]*)>$/, '$1')
-    .replace(/^mailto:/, '');
+    .replace(/^mailto:([^?]*).*$/, '$1')
+    .replace(/’/g, "'")
+    .trim();
   return address.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(address) ? address : null;
 }
 
@@ -36,14 +48,22 @@ function replaceLegacyMobileFormat(number: string): string {
 /** Returns the E.164 form of a typed number, or null when it cannot be one. */
 export function parseTypedPhone(input: string, defaultCountry: CountryCode): string | null {
   const text = cleanTypedText(input)
-    .replace(/^tel:/i, '')
+    .replace(/^tel\.?:?\s*/i, '')
+    .replace(/^(https?:\/\/)?wa\.me\/\+?/i, '+')
     .replace(/^\((?=\+)/, '');
-  const parsed = parsePhoneNumberFromString(text, { defaultCountry, extract: false });
+  // Exports and WhatsApp write "49151…", which would otherwise be read as the area code 0491.
+  const lacksPlusSign =
+    text.startsWith(getCountryCallingCode(defaultCountry)) && isValidPhoneNumber(`+${text}`);
+  const parsed = parsePhoneNumberFromString(lacksPlusSign ? `+${text}` : text, {
+    defaultCountry,
+    extract: false,
+  });
   if (parsed === undefined || parsed.ext !== undefined) {
     return null;
   }
   const number = replaceLegacyMobileFormat(parsed.number);
-  return parsePhoneNumberFromString(number)?.isPossible() ? number : null;
+  const reparsed = parsePhoneNumberFromString(number);
+  return reparsed?.number === number && reparsed.isPossible() ? number : null;
 }
 
 export function parseTypedAddress(
@@ -52,6 +72,11 @@ export function parseTypedAddress(
   defaultCountry: CountryCode,
 ): string | null {
   return channel === 'email' ? parseTypedEmail(input) : parseTypedPhone(input, defaultCountry);
+}
+
+/** The `ErrorCode` for input that `parseTypedAddress` rejects. */
+export function getAddressErrorCode(channel: ChannelType): 'invalid_email' | 'invalid_phone' {
+  return channel === 'email' ? 'invalid_email' : 'invalid_phone';
 }
 
 /** Provider ids are international numbers without "+". They are never refused. */

@@ -1,8 +1,8 @@
-import { cleanTypedText, isProviderUserId } from './addresses';
+import { cleanTypedText, isProviderUserId, parseTypedEmail } from './addresses';
 import type { Contact } from '../models/contact';
 
 const MAX_SEARCH_TERM_COUNT = 8;
-const NUMBER_QUERY_PATTERN = /^[\s()+./-]*\d[\d\s()+./-]*$/;
+const NUMBER_PATTERN = /^[\s()+./\p{Pd}]*\d[\d\s()+./\p{Pd}]*$/u;
 
 /** Letters that Unicode does not decompose into a base letter and a mark. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
@@ -13,6 +13,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ł: 'l',
   đ: 'd',
   ı: 'i',
+  ς: 'σ',
 };
 
 /** Lowercase and without diacritics: "Müller" becomes "muller". */
@@ -21,8 +22,8 @@ export function foldText(text: string): string {
     .toLowerCase()
     .normalize('NFD')
     .replace(/\p{M}/gu, '')
-    .replace(/’/g, "'")
-    .replace(/[ßæœøłđı]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
+    .replace(/[‘’]/g, "'")
+    .replace(/[ßæœøłđıς]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
 }
 
 /** "Müller" has the spellings "muller" and "mueller". */
@@ -45,14 +46,25 @@ export function createSearchText(contact: Contact): string {
   return [...new Set(spellings)].join(' ');
 }
 
-/** A contact matches if its search text contains one spelling of every returned term. */
-export function parseSearchQuery(query: string): string[][] {
-  const text = cleanTypedText(query);
-  if (NUMBER_QUERY_PATTERN.test(text)) {
-    // "0151 …" and "0049 151 …" are stored as "+49151…".
-    const digits = text.replace('(0)', '').replace(/\D/g, '');
-    return [[text, digits.replace(/^0{1,2}(?=[1-9])/, '')]];
+function listTermSpellings(term: string): string[] {
+  if (!NUMBER_PATTERN.test(term)) {
+    return listSpellings(term);
   }
-  const words = text.split(/\s+/).filter((word) => word !== '');
-  return words.slice(0, MAX_SEARCH_TERM_COUNT).map(listSpellings);
+  // "0151 …" and "0049 151 …" are stored as "+49151…".
+  const digits = term.replace('(0)', '').replace(/\D/g, '');
+  return [...new Set([term, digits.replace(/^0{1,2}(?=[1-9])/, '')])];
+}
+
+/**
+ * A contact matches if its search text contains one spelling of every returned term. The longest
+ * term comes first, since it excludes the most contacts.
+ */
+export function parseSearchQuery(query: string): string[][] {
+  const text = parseTypedEmail(query) ?? cleanTypedText(query);
+  const terms = NUMBER_PATTERN.test(text) ? [text] : text.split(/,?\s+|,$/);
+  return [...new Set(terms)]
+    .filter((term) => term !== '')
+    .sort((first, second) => second.length - first.length)
+    .slice(0, MAX_SEARCH_TERM_COUNT)
+    .map(listTermSpellings);
 }

@@ -1,6 +1,7 @@
 import { idSchema } from '@/domain/models/common';
 import type { Contact } from '@/domain/models/contact';
 import { getWorkspacePath } from '@/domain/paths';
+import { listIdentityAddresses } from '@/domain/rules/addresses';
 import type { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
@@ -40,6 +41,38 @@ export function addIdentityClaims(batch: WriteBatch, contact: Contact, addresses
     batch.create(getIdentityReference(contact.workspaceId, address), {
       address,
       contactId: contact.id,
+    });
+  }
+}
+
+/** Excludes a WhatsApp user id that `contact` lists but another contact claimed first. */
+export async function listOwnedAddresses(contact: Contact): Promise<string[]> {
+  const addresses = listIdentityAddresses(contact.identities);
+  const owners = await findIdentityOwners(contact.workspaceId, addresses);
+  return owners.filter((owner) => owner.contactId === contact.id).map((owner) => owner.address);
+}
+
+/** `batch` must also guard the contact that owns `addresses`. */
+export function addIdentityReleases(
+  batch: WriteBatch,
+  workspaceId: string,
+  addresses: string[],
+): void {
+  for (const address of addresses) {
+    batch.delete(getIdentityReference(workspaceId, address));
+  }
+}
+
+/** `batch` must also guard the contact that owns `addresses`. */
+export function addIdentityTransfers(
+  batch: WriteBatch,
+  newOwner: Contact,
+  addresses: string[],
+): void {
+  for (const address of addresses) {
+    batch.set(getIdentityReference(newOwner.workspaceId, address), {
+      address,
+      contactId: newOwner.id,
     });
   }
 }
