@@ -17,5 +17,7 @@ export type SendResult =
   /** Also for an unknown outcome, as `delivery_unconfirmed`: sending again could duplicate. */
   | { outcome: 'failed'; error: SendError; channelError?: ChannelError };
 
+export type SendFailure = Exclude<SendResult, { outcome: 'accepted' }>;
+
 /** Makes one request to the provider. */
 export type ChannelSender = (attempt: SendAttempt) => Promise<SendResult>;

@@ -4,7 +4,11 @@ import type { Conversation } from '@/domain/models/conversation';
 import { buildMessage, type Message } from '@/domain/models/message';
 import { fillPlaceholders } from '@/domain/rules/placeholders';
 import { listReplyReferences, toSingleLine } from '@/domain/rules/replySubject';
-import { findContentError, type SendContext } from '@/domain/rules/sendValidation';
+import {
+  findContentError,
+  type OutboundContent,
+  type SendContext,
+} from '@/domain/rules/sendValidation';
 
 import { readSendDocuments } from './sendContext';
 import { addSendCount, readSendRate } from './sendRate';
@@ -20,6 +24,17 @@ import { getReceiptReference, type Receipt } from '../routing/receipts';
 export type QueueResult =
   | { isReplay: true; message: Message }
   | { isReplay: false; message: Message; receipt: Receipt; context: SendContext };
+
+function assertValidContent(messageId: string, content: OutboundContent): void {
+  // WhatsApp would deliver the template alone, while the timeline showed the file as sent.
+  const hasFileBesideTemplate = content.template !== null && content.attachments.length > 0;
+  const sendError = hasFileBesideTemplate ? 'attachment_rejected' : findContentError(content);
+  if (sendError !== null) {
+    throw new AppError('send_refused', `Message ${messageId} is invalid: ${sendError}`, {
+      sendError,
+    });
+  }
+}
 
 /** Stores the requested message as `queued`, unless its `messageId` was stored before. */
 export async function queueMessage(
@@ -80,12 +95,7 @@ export async function queueMessage(
     authorName: agent.displayName,
     createdAt: now,
   });
-  const sendError = findContentError({ ...message, recipient });
-  if (sendError !== null) {
-    throw new AppError('send_refused', `Message ${messageId} is invalid: ${sendError}`, {
-      sendError,
-    });
-  }
+  assertValidContent(messageId, { ...message, recipient });
 
   const receipt: Receipt = {
     contactId: contact.data.id,

@@ -1,1 +1,2 @@
-export {};
+export { downloadWhatsappMedia, retryMediaDownloads } from './media/downloadFunctions';
+export { whatsappWebhook } from './whatsappWebhook';
