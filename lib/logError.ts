@@ -1,4 +1,9 @@
+import { getErrorCode } from '@/domain/errors';
+
 /** Records a failure that the user cannot act on, such as one that is retried in the background. */
 export function logError(message: string, error: unknown): void {
-  console.warn(message, error);
+  // Losing the connection is part of normal use.
+  if (getErrorCode(error) !== 'no_connection') {
+    console.warn(message, error);
+  }
 }

@@ -18,8 +18,8 @@ export const ServicesContext = createContext<Services | null>(null);
 function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      // Queries read SQLite, and the cache reports every change.
-      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+      // Queries read SQLite, which reports every change and is too fast to need results kept.
+      queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
     mutationCache: new MutationCache({

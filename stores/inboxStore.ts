@@ -11,9 +11,14 @@ export interface ConversationTarget {
   recipient?: Recipient;
 }
 
+/** A React key that starts the conversation anew when the target or its recipient changes. */
+export function getTargetKey({ conversationId, recipient }: ConversationTarget): string {
+  return `${conversationId}:${recipient?.address ?? ''}`;
+}
+
 interface InboxState {
   filter: InboxFilter;
-  /** The conversation that is open: beside the list on a tablet, above it on a phone. */
+  /** The conversation in a tablet's detail pane. */
   selection: ConversationTarget | null;
 }
 

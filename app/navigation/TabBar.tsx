@@ -12,6 +12,7 @@ import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useUnreadCount } from '@/hooks/inbox/useUnreadCount';
 import { playHaptic } from '@/lib/haptics';
 
 import type { TabParamList } from './stack';
@@ -20,6 +21,7 @@ const TAB_ICONS = { Inbox, Contacts: Users, Calls: Phone, Settings };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  const unreadCount = useUnreadCount();
 
   function openScreen(name: keyof TabParamList | 'NewConversation'): void {
     playHaptic('selection');
@@ -60,7 +62,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View className="border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="w-full max-w-readable flex-row self-center px-1">
-        {renderTab('Inbox')}
+        {renderTab('Inbox', unreadCount)}
         {renderTab('Contacts')}
         <View className="flex-1 items-center">
           <Touchable

@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
 
 import { CallHost } from '@/components/calls/CallHost';
+import { useConversationActionsValue } from '@/hooks/conversation/useConversationActionsValue';
+import { useOutboxFlush } from '@/hooks/workspace/useOutboxFlush';
+import { ConversationActionsContext } from '@/providers/ConversationActionsContext';
 import { useMember } from '@/hooks/session/useMember';
 import { useWorkspaceSync } from '@/hooks/workspace/useWorkspaceSync';
 import { WorkspaceSyncContext } from '@/providers/WorkspaceSyncContext';
 
 import { NavigationRoot } from './NavigationRoot';
 import { Stack, STACK_OPTIONS } from './stack';
-import { TabNavigator } from './TabNavigator';
+import { ConversationScreen } from '../inbox/ConversationScreen';
+import { SplitViewScreen } from '../inbox/SplitViewScreen';
 import { renderCallRoutes } from '../calls/callRoutes';
 import { renderChannelRoutes } from '../channels/channelRoutes';
 import { renderPhoneSetupRoutes } from '../channels/phoneSetupRoutes';
@@ -21,24 +25,29 @@ import { renderTemplateRoutes } from '../templates/templateRoutes';
 export function WorkspaceNavigator(): ReactElement {
   const isAdmin = useMember().agent.role === 'admin';
   const syncState = useWorkspaceSync();
+  const conversationActions = useConversationActionsValue();
+  useOutboxFlush();
 
   return (
     <WorkspaceSyncContext value={syncState}>
-      <NavigationRoot>
-        <CallHost>
-          <Stack.Navigator screenOptions={STACK_OPTIONS}>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            {renderContactRoutes()}
-            {renderCallRoutes()}
-            {renderSettingsRoutes()}
-            {isAdmin && renderChannelRoutes()}
-            {isAdmin && renderWhatsappSetupRoutes()}
-            {isAdmin && renderPhoneSetupRoutes()}
-            {isAdmin && renderTemplateRoutes()}
-            {isAdmin && renderTeamRoutes()}
-          </Stack.Navigator>
-        </CallHost>
-      </NavigationRoot>
+      <ConversationActionsContext value={conversationActions}>
+        <NavigationRoot>
+          <CallHost>
+            <Stack.Navigator screenOptions={STACK_OPTIONS}>
+              <Stack.Screen name="Tabs" component={SplitViewScreen} />
+              <Stack.Screen name="Conversation" component={ConversationScreen} />
+              {renderContactRoutes()}
+              {renderCallRoutes()}
+              {renderSettingsRoutes()}
+              {isAdmin && renderChannelRoutes()}
+              {isAdmin && renderWhatsappSetupRoutes()}
+              {isAdmin && renderPhoneSetupRoutes()}
+              {isAdmin && renderTemplateRoutes()}
+              {isAdmin && renderTeamRoutes()}
+            </Stack.Navigator>
+          </CallHost>
+        </NavigationRoot>
+      </ConversationActionsContext>
     </WorkspaceSyncContext>
   );
 }

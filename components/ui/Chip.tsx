@@ -21,6 +21,7 @@ interface ChipProps {
   icon?: IconSource;
   leading?: ReactNode;
   hasMenu?: boolean;
+  disabled?: boolean;
 }
 
 export function Chip({
@@ -33,6 +34,7 @@ export function Chip({
   icon,
   leading,
   hasMenu = false,
+  disabled,
 }: ChipProps): ReactElement {
   const colors = useColors();
   const color = isSelected ? TONES[tone].foreground : 'text';
@@ -48,6 +50,7 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
+      disabled={disabled}
       onPress={handlePress}
       className="min-h-touch min-w-touch shrink justify-center"
     >

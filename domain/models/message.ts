@@ -32,6 +32,7 @@ export const sendErrorSchema = z.enum([
   'mailbox_full',
   'delivery_unconfirmed',
   'contact_deleted',
+  'request_refused',
 ]);
 
 /** Inbound content other than text and files. */

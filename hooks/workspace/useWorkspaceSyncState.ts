@@ -1,12 +1,8 @@
-import { use } from 'react';
-
 import { WorkspaceSyncContext, type SyncTaskState } from '@/providers/WorkspaceSyncContext';
+
+import { useRequiredContext } from '../useRequiredContext';
 
 /** Why a list that has never been cached is still missing, and how to try again. */
 export function useWorkspaceSyncState(): SyncTaskState {
-  const syncState = use(WorkspaceSyncContext);
-  if (syncState === null) {
-    throw new Error('useWorkspaceSyncState requires a WorkspaceSyncContext ancestor');
-  }
-  return syncState;
+  return useRequiredContext(WorkspaceSyncContext, 'WorkspaceSyncContext');
 }

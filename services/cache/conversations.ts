@@ -17,6 +17,7 @@ import type { SyncedDocument } from '../api/documentApi';
 export interface PendingChange {
   id: string;
   conversationId: string;
+  /** With `lastUnreadEntryId`, the changes apply only until a newer entry arrives. */
   changes: Partial<Conversation>;
 }
 
@@ -44,6 +45,9 @@ function toConversationRow(
 ): SyncedRow {
   const conversation = pendingChanges
     .filter((change) => change.conversationId === document.id)
+    .filter(({ changes }) =>
+      [undefined, document.data.lastUnreadEntryId].includes(changes.lastUnreadEntryId),
+    )
     .reduce((current, { changes }) => ({ ...current, ...changes }), document.data);
   return {
     id: conversation.id,

@@ -21,11 +21,12 @@ export interface SyncContext {
 export async function runWithRetry(
   context: SyncContext,
   taskName: string,
-  task: () => Promise<void>,
+  task: () => Promise<unknown>,
 ): Promise<void> {
   for (let retryCount = 0; !context.signal.aborted; retryCount += 1) {
     try {
-      return await task();
+      await task();
+      return;
     } catch (error) {
       if (context.signal.aborted) {
         return;
@@ -46,7 +47,7 @@ export async function runWithRetry(
 export async function consumeListener<T>(
   signal: AbortSignal,
   subscribe: (observer: Observer<T>) => () => void,
-  handleData: (data: T) => Promise<void>,
+  handleData: (data: T) => void | Promise<void>,
 ): Promise<void> {
   if (signal.aborted) {
     return;

@@ -1,0 +1,61 @@
+import { useImperativeHandle, useState, type ReactElement } from 'react';
+
+import { useComposer, type ComposerOptions } from '@/hooks/composer/useComposer';
+import { useComposerControls } from '@/hooks/composer/useComposerControls';
+
+import { CallOnlyNotice } from './CallOnlyNotice';
+import { ChannelUnavailableNotice } from './ChannelUnavailableNotice';
+import { ComposerToolbar } from './ComposerToolbar';
+import { TemplateForm } from './TemplateForm';
+import { TemplatePicker } from './TemplatePicker';
+import { TextComposer } from './TextComposer';
+import { WindowEndedNotice } from './WindowEndedNotice';
+
+/** Picks the input that fits the mode, the channel's state and the WhatsApp window. */
+export function ComposerForm(options: ComposerOptions): ReactElement {
+  const composer = useComposer(options);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { draft, recipient, channelState } = composer;
+
+  function openTemplatePicker(): void {
+    composer.setMode('reply');
+    setIsPickerOpen(true);
+  }
+
+  useImperativeHandle(useComposerControls(), () => ({
+    restoreDraft: composer.restoreDraft,
+    openTemplatePicker,
+  }));
+
+  function renderInput(): ReactElement {
+    if (draft.mode === 'note') {
+      return <TextComposer composer={composer} />;
+    }
+    if (recipient === null) {
+      return <CallOnlyNotice contact={options.details.contact} />;
+    }
+    if (channelState !== 'connected') {
+      return <ChannelUnavailableNotice channel={recipient.channel} state={channelState} />;
+    }
+    const chosenTemplate = composer.templates.find(({ id }) => id === draft.template?.id);
+    if (chosenTemplate !== undefined) {
+      return <TemplateForm composer={composer} template={chosenTemplate} />;
+    }
+    if (!composer.isFreeTextAllowed) {
+      return <WindowEndedNotice composer={composer} onOpenTemplates={openTemplatePicker} />;
+    }
+    return <TextComposer composer={composer} onOpenTemplates={openTemplatePicker} />;
+  }
+
+  return (
+    <>
+      <ComposerToolbar composer={composer} />
+      {renderInput()}
+      <TemplatePicker
+        composer={composer}
+        isOpen={isPickerOpen}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import { FlashList } from '@shopify/flash-list';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import type { Contact } from '@/domain/models/contact';
+import type { TimelineState } from '@/hooks/conversation/useTimeline';
+import { FOLLOW_THRESHOLD, useTimelineScroll } from '@/hooks/conversation/useTimelineScroll';
+import { useColors } from '@/hooks/useColors';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useNow } from '@/hooks/useNow';
+import { formatDay } from '@/lib/formatDates';
+
+import { TimelineRow } from './TimelineRow';
+import { Chip } from '../ui/Chip';
+import { Text } from '../ui/Text';
+
+const POSITION_SETTINGS = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
+  animateAutoScrollToBottom: false,
+};
+
+/** Has a fixed height, so that the entries beneath it do not move when it empties. */
+function OlderEntriesNotice({ hasOlderItems }: { hasOlderItems: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const isOnline = useIsOnline();
+
+  return (
+    <View className="h-10 items-center justify-center px-4">
+      {hasOlderItems && isOnline && (
+        <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} />
+      )}
+      {hasOlderItems && !isOnline && (
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {t('conversation.olderEntriesOffline')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function TimelineList({
+  timeline,
+  contact,
+}: {
+  timeline: TimelineState;
+  contact: Contact;
+}): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { listRef, isScrolledUp, newItemCount, handleScroll, scrollToNewest } = useTimelineScroll(
+    timeline.items,
+  );
+
+  return (
+    <View role="log" aria-label={t('conversation.timeline')} className="flex-1">
+      <FlashList
+        ref={listRef}
+        data={timeline.items}
+        keyExtractor={({ entry }) => `${entry.type}:${entry.data.id}`}
+        getItemType={({ entry }) => entry.type}
+        renderItem={({ item }) => (
+          <TimelineRow
+            item={item}
+            dayLabel={item.isFirstOfDay ? formatDay(item.entry.createdAt, now) : null}
+            contact={contact}
+          />
+        )}
+        ListHeaderComponent={<OlderEntriesNotice hasOlderItems={timeline.hasOlderItems} />}
+        onStartReached={timeline.loadOlderItems}
+        onStartReachedThreshold={1}
+        onScroll={handleScroll}
+        maintainVisibleContentPosition={POSITION_SETTINGS}
+        keyboardShouldPersistTaps="handled"
+      />
+      {isScrolledUp && (
+        <View className="absolute bottom-1 self-center">
+          <Chip
+            icon={ArrowDown}
+            isSelected={newItemCount > 0}
+            tone="solid"
+            label={
+              newItemCount > 0
+                ? t('conversation.newMessages', { count: newItemCount })
+                : t('conversation.toNewest')
+            }
+            onPress={scrollToNewest}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

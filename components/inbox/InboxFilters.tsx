@@ -1,0 +1,71 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { conversationStatusSchema } from '@/domain/models/conversation';
+import { useInboxCounts } from '@/hooks/inbox/useInboxCounts';
+import type { Assignment } from '@/services/cache/inbox';
+import { updateInboxFilter, useInboxStore } from '@/stores/inboxStore';
+
+import { InboxViewSheet } from './InboxViewSheet';
+import { Chip } from '../ui/Chip';
+import { SectionTabs } from '../ui/SectionTabs';
+
+const ASSIGNMENTS: Assignment[] = ['mine', 'unassigned', 'all'];
+
+export function InboxFilters(): ReactElement {
+  const { t } = useTranslation();
+  const filter = useInboxStore((state) => state.filter);
+  const counts = useInboxCounts();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isOrderedByWait = filter.order === 'longest_waiting';
+
+  return (
+    <View>
+      <SectionTabs
+        tabs={ASSIGNMENTS.map((value) => ({
+          value,
+          label: t(`inbox.assignment.${value}`),
+          count: counts?.[value],
+        }))}
+        selectedValue={filter.assignment}
+        onSelect={(assignment) => updateInboxFilter({ assignment })}
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow justify-between gap-2 px-4 py-1.5"
+      >
+        <View
+          role="radiogroup"
+          aria-label={t('conversation.statusTitle')}
+          className="flex-row gap-2"
+        >
+          {conversationStatusSchema.options.map((status) => (
+            <Chip
+              key={status}
+              role="radio"
+              label={t(`common.status.${status}`)}
+              isSelected={filter.status === status}
+              onPress={() => updateInboxFilter({ status })}
+            />
+          ))}
+        </View>
+        <View>
+          <Chip
+            hasMenu
+            label={
+              filter.channel === null ? t('inbox.channel') : t(`common.channel.${filter.channel}`)
+            }
+            icon={isOrderedByWait ? Hourglass : undefined}
+            isSelected={filter.channel !== null || isOrderedByWait}
+            tone={filter.channel ?? 'accent'}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </View>
+      </ScrollView>
+      <InboxViewSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </View>
+  );
+}

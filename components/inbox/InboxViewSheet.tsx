@@ -1,0 +1,61 @@
+import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Inbox from 'lucide-react-native/icons/inbox';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { channelTypeSchema } from '@/domain/models/common';
+import type { InboxFilter } from '@/services/cache/inbox';
+import { updateInboxFilter, useInboxStore } from '@/stores/inboxStore';
+
+import { ListRow } from '../ui/ListRow';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
+const ORDERS = [
+  { order: 'newest', icon: ArrowDownWideNarrow },
+  { order: 'longest_waiting', icon: Hourglass },
+] as const;
+
+/** Chooses the inbox's channel filter and order. */
+export function InboxViewSheet({
+  isOpen,
+  onClose,
+}: {
+  isOpen: boolean;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const filter = useInboxStore((state) => state.filter);
+
+  function applyChoice(changes: Partial<InboxFilter>): void {
+    updateInboxFilter(changes);
+    onClose();
+  }
+
+  return (
+    <Sheet title={t('inbox.channel')} isOpen={isOpen} onClose={onClose}>
+      {[null, ...channelTypeSchema.options].map((channel) => (
+        <ListRow
+          key={channel}
+          icon={channel ?? Inbox}
+          title={channel === null ? t('inbox.allChannels') : t(`common.channel.${channel}`)}
+          isSelected={filter.channel === channel}
+          onPress={() => applyChoice({ channel })}
+        />
+      ))}
+      <Text role="heading" variant="heading" className="px-3.5 pb-2 pt-4">
+        {t('inbox.orderTitle')}
+      </Text>
+      {ORDERS.map(({ order, icon }) => (
+        <ListRow
+          key={order}
+          icon={icon}
+          title={t(`inbox.order.${order}`)}
+          isSelected={filter.order === order}
+          onPress={() => applyChoice({ order })}
+        />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,40 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import { playHaptic } from '@/lib/haptics';
+import { writeDraft, type Draft } from '@/services/cache/drafts';
+import { addOutboxItem, type OutboxMessage, type OutboxNote } from '@/services/cache/outbox';
+import { showErrorToast } from '@/stores/toastStore';
+
+import type { DraftState } from './useDrafts';
+import { useServices } from '../useServices';
+
+type GeneratedField = 'id' | 'conversationId' | 'createdAt';
+
+export type OutboxContent = Omit<OutboxMessage, GeneratedField> | Omit<OutboxNote, GeneratedField>;
+
+/** Returns a function that moves `content` from the draft to the outbox, leaving `remainingDraft`. */
+export function useSendDraft(
+  conversationId: string,
+  { drafts, showDraft }: DraftState,
+): (content: OutboxContent, remainingDraft: Draft) => void {
+  const { cache } = useServices();
+  // Two taps within one render share this id, so the second adds nothing.
+  const [id, setId] = useState(randomUUID);
+
+  return (content, remainingDraft) => {
+    const sentDraft = drafts[remainingDraft.mode];
+    playHaptic('send');
+    setId(randomUUID());
+    showDraft(remainingDraft);
+    cache
+      .write(['outbox', 'drafts'], async (database) => {
+        await addOutboxItem(database, { ...content, id, conversationId, createdAt: Date.now() });
+        await writeDraft(database, conversationId, remainingDraft);
+      })
+      .catch((error: unknown) => {
+        showDraft(sentDraft);
+        showErrorToast(error);
+      });
+  };
+}
