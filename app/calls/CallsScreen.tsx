@@ -1,14 +1,30 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { CallList } from '@/components/calls/CallList';
 import { SafeArea } from '@/components/ui/SafeArea';
+import { SectionTabs } from '@/components/ui/SectionTabs';
 import { TabHeader } from '@/components/ui/TabHeader';
+import type { CallFilter } from '@/services/cache/calls';
+
+const FILTERS: CallFilter[] = ['all', 'missed'];
 
 export function CallsScreen(): ReactElement {
   const { t } = useTranslation();
+  const [filter, setFilter] = useState<CallFilter>('all');
+
   return (
     <SafeArea>
-      <TabHeader title={t('common.tabs.Calls')} />
+      <View className="w-full max-w-readable flex-1 self-center">
+        <TabHeader title={t('common.tabs.Calls')} />
+        <SectionTabs
+          tabs={FILTERS.map((value) => ({ value, label: t(`calls.list.filter.${value}`) }))}
+          selectedValue={filter}
+          onSelect={setFilter}
+        />
+        <CallList filter={filter} />
+      </View>
     </SafeArea>
   );
 }

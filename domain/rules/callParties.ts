@@ -1,6 +1,7 @@
 import type { CountryCode } from 'libphonenumber-js';
 
 import { isPhoneNumber, normalizeProviderNumber, parseTypedPhone } from './addresses';
+import type { CallLog } from '../models/callLog';
 import type { Direction } from '../models/common';
 import type { Contact } from '../models/contact';
 
@@ -27,4 +28,10 @@ export function listCallableNumbers({ identities }: Pick<Contact, 'identities'>)
   const phoneIdentities = identities.filter((identity) => identity.channel === 'phone');
   const addresses = [...phoneIdentities, ...identities].map((identity) => identity.address);
   return [...new Set(addresses)].filter(isPhoneNumber);
+}
+
+/** Null when the caller withheld it. */
+export function getCustomerNumber({ direction, fromNumber, toNumber }: CallLog): string | null {
+  const [customerNumber] = orderCallParties(direction, [fromNumber, toNumber]);
+  return customerNumber === '' ? null : customerNumber;
 }

@@ -1,5 +1,65 @@
+import InCallManager from 'react-native-incall-manager';
+import { MediaStream as NativeMediaStream, registerGlobals } from 'react-native-webrtc';
+import { z } from 'zod';
+
+import { AppError } from '@/domain/errors';
+import { i18n } from '@/lib/i18n';
+import { logError } from '@/lib/logError';
+import { callForegroundService } from '@/modules/call-foreground-service';
+
+import type { CallMedia } from './callMedia';
 import type { CallPort } from './callPort';
+import { SipCallPort } from './SipCallPort';
+
+const RING_DURATION_SEC = 60;
+/** Alternating pauses and vibrations of one second. */
+const VIBRATION_PATTERN_MS = [0, ...Array.from({ length: RING_DURATION_SEC }, () => 1000)];
+
+const permissionErrorSchema = z.object({ name: z.literal('SecurityError') });
+
+async function requestMicrophone(): Promise<MediaStream> {
+  try {
+    return await navigator.mediaDevices.getUserMedia({ audio: true });
+  } catch (error) {
+    const isDenied = permissionErrorSchema.safeParse(error).success;
+    throw isDenied ? new AppError('microphone_denied', 'Microphone permission is denied') : error;
+  }
+}
+
+const nativeMedia: CallMedia = {
+  async openMicrophone() {
+    const stream = await requestMicrophone();
+    InCallManager.start({ media: 'audio' });
+    callForegroundService
+      ?.start(i18n.t('calls.notification.title'), i18n.t('calls.notification.text'))
+      .catch((error: unknown) => logError('Starting the call foreground service failed', error));
+    return stream;
+  },
+
+  closeMicrophone(stream) {
+    if (stream instanceof NativeMediaStream) {
+      stream.release();
+    }
+    InCallManager.stop();
+    callForegroundService
+      ?.stop()
+      .catch((error: unknown) => logError('Stopping the call foreground service failed', error));
+  },
+
+  setTone(tone) {
+    InCallManager.stopRingtone();
+    InCallManager.stopRingback();
+    if (tone === 'ringtone') {
+      InCallManager.startRingtone('_DEFAULT_', VIBRATION_PATTERN_MS, 'default', RING_DURATION_SEC);
+    } else if (tone === 'ringback') {
+      InCallManager.startRingback('_DTMF_');
+    }
+  },
+
+  setSpeakerOn: (isSpeakerOn) => InCallManager.setForceSpeakerphoneOn(isSpeakerOn),
+};
 
 export function createNativeCallPort(): CallPort {
-  return {};
+  registerGlobals();
+  return new SipCallPort(nativeMedia);
 }

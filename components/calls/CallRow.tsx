@@ -1,0 +1,91 @@
+import Phone from 'lucide-react-native/icons/phone';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getCustomerNumber, listCallableNumbers } from '@/domain/rules/callParties';
+import { isMissedInboundCall } from '@/domain/rules/callProgress';
+import type { CallTarget } from '@/hooks/calls/useStartCall';
+import { formatCallTitle } from '@/lib/formatCalls';
+import { formatListTime } from '@/lib/formatDates';
+import { formatContactName } from '@/lib/formatNames';
+import type { RecentCall } from '@/services/cache/calls';
+import type { ConversationTarget } from '@/stores/inboxStore';
+
+import { getCallAppearance } from './callAppearance';
+import { ContactAvatar } from '../ui/ContactAvatar';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface CallRowProps extends RecentCall {
+  now: number;
+  onOpen: (target: ConversationTarget) => void;
+  onCall: (target: CallTarget) => void;
+}
+
+export const CallRow = memo(function CallRow({
+  callLog,
+  contact,
+  now,
+  onOpen,
+  onCall,
+}: CallRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { icon, tone } = getCallAppearance(callLog);
+  const name = formatContactName(contact);
+  const isMissed = isMissedInboundCall(callLog);
+  const numbers = listCallableNumbers(contact);
+  // The contact may no longer have the number of that call.
+  const number =
+    numbers.find((candidate) => candidate === getCustomerNumber(callLog)) ?? numbers[0];
+
+  return (
+    <View className="flex-row items-center gap-2 pr-3.5">
+      <Touchable
+        onPress={() => onOpen({ contactId: contact.id, conversationId: callLog.conversationId })}
+        className="min-h-row flex-1 flex-row items-center gap-3.5 py-2.5 pl-4"
+      >
+        <ContactAvatar contact={contact} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row items-center gap-2">
+            <Text
+              variant="message"
+              weight={isMissed ? 'semibold' : 'medium'}
+              numberOfLines={1}
+              className="flex-1"
+            >
+              {name}
+            </Text>
+            <Text variant="caption" color="muted">
+              {formatListTime(callLog.startedAt, now)}
+            </Text>
+          </View>
+          <View className="flex-row items-center gap-1.5">
+            <Icon icon={icon} size={14} color={tone} />
+            <Text color={tone === 'error' ? 'error' : 'muted'} numberOfLines={1} className="flex-1">
+              {formatCallTitle(callLog)}
+            </Text>
+          </View>
+          {callLog.summary !== null && (
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {callLog.summary}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      <View className="min-w-touch">
+        {number !== undefined && (
+          <IconButton
+            variant={isMissed ? 'solid' : 'tinted'}
+            icon={Phone}
+            label={t(`calls.list.callAction.${callLog.direction}`, { name })}
+            onPress={() => onCall({ contactId: contact.id, number })}
+          />
+        )}
+      </View>
+      <View className="absolute bottom-0 left-[76px] right-0 h-px bg-border" />
+    </View>
+  );
+});
