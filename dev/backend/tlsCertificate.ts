@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 
 import { addYears } from 'date-fns/addYears';
 import { generate } from 'selfsigned';
@@ -8,6 +8,11 @@ import { CACHE_DIRECTORY, LOOPBACK_HOST } from './addresses';
 import { TLS_CERTIFICATE_PATH, TLS_KEY_PATH } from './environment';
 
 const IP_ADDRESS_NAME_TYPE = 7;
+
+export interface TlsCredentials {
+  key: Buffer;
+  cert: Buffer;
+}
 
 /** Creates the self-signed certificate of the loopback servers, once per checkout. */
 export async function ensureTlsCertificate(): Promise<void> {
@@ -24,4 +29,8 @@ export async function ensureTlsCertificate(): Promise<void> {
   await mkdir(CACHE_DIRECTORY, { recursive: true });
   await writeFile(TLS_KEY_PATH, keyPair.private);
   await writeFile(TLS_CERTIFICATE_PATH, keyPair.cert);
+}
+
+export async function readTlsCredentials(): Promise<TlsCredentials> {
+  return { key: await readFile(TLS_KEY_PATH), cert: await readFile(TLS_CERTIFICATE_PATH) };
 }

@@ -1,1 +1,1 @@
-export {};
+export { disconnectChannel } from './disconnectChannel';

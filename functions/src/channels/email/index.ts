@@ -1,1 +1,2 @@
-export {};
+export { connectEmailChannel } from './connectEmailChannel';
+export { pollMailboxes } from './polling/pollMailboxes';

@@ -1,0 +1,77 @@
+import { updateMailbox } from '@/dev/simulators/mail/mailSimulatorClient';
+import { PERSISTENT_FAILURE_COUNTS } from '@/functions/src/channels/email/polling/channelHealth';
+import { getMailboxReference } from '@/functions/src/channels/email/polling/mailboxState';
+import { pollMailbox } from '@/functions/src/channels/email/polling/pollMailbox';
+
+import {
+  createEmailWorkspace,
+  getEmailChannel,
+  receiveEmail,
+  sendEmailReply,
+} from '../../support/backend/email';
+
+const CONNECTED = { state: 'connected', lastError: null };
+
+async function pollRepeatedly(workspace: { id: string }, pollCount: number) {
+  for (let index = 0; index < pollCount; index += 1) {
+    await pollMailbox(workspace.id);
+  }
+}
+
+it('stays connected after one IMAP timeout, and releases the lease', async () => {
+  const workspace = await createEmailWorkspace();
+  await updateMailbox(workspace.address, { imapFault: 'stall' });
+
+  await pollMailbox(workspace.id, 200);
+
+  const mailbox = await getMailboxReference(workspace.id).get();
+  expect(mailbox.data()).toMatchObject({ failureCount: 1, lease: null });
+  expect(await getEmailChannel(workspace)).toMatchObject(CONNECTED);
+});
+
+it.each([
+  ['imap_unreachable', { imapFault: 'unavailable' }],
+  ['imap_authentication_failed', { password: 'changed' }],
+] as const)('reports %s only once it persists, and recovers', async (lastError, fault) => {
+  const workspace = await createEmailWorkspace();
+  await updateMailbox(workspace.address, fault);
+  await pollRepeatedly(workspace, PERSISTENT_FAILURE_COUNTS[lastError] - 1);
+  expect(await getEmailChannel(workspace)).toMatchObject(CONNECTED);
+
+  await pollMailbox(workspace.id);
+  expect(await getEmailChannel(workspace)).toMatchObject({ state: 'error', lastError });
+
+  await updateMailbox(workspace.address, { imapFault: null, password: workspace.account.password });
+  await pollMailbox(workspace.id);
+  expect(await getEmailChannel(workspace)).toMatchObject(CONNECTED);
+});
+
+it('does not add up failures that have a successful poll between them', async () => {
+  const workspace = await createEmailWorkspace();
+
+  for (const password of ['changed', workspace.account.password, 'changed']) {
+    await updateMailbox(workspace.address, { password });
+    await pollMailbox(workspace.id);
+  }
+
+  expect(await getEmailChannel(workspace)).toMatchObject(CONNECTED);
+});
+
+it('keeps the error of a refused SMTP login until that login works again', async () => {
+  const workspace = await createEmailWorkspace();
+  await receiveEmail(workspace);
+  await updateMailbox(workspace.address, {
+    smtpFault: { stage: 'login', response: '535 5.7.8 SMTP access is disabled' },
+  });
+  await sendEmailReply(workspace);
+  await pollMailbox(workspace.id);
+  expect(await getEmailChannel(workspace)).toMatchObject({
+    state: 'error',
+    lastError: 'smtp_authentication_failed',
+  });
+
+  await updateMailbox(workspace.address, { smtpFault: null });
+  await pollMailbox(workspace.id);
+
+  expect(await getEmailChannel(workspace)).toMatchObject(CONNECTED);
+});

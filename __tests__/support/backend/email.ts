@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+
+import { connectEmailChannel } from '@/dev/seed/connectEmailChannel';
+import {
+  deliverMail,
+  deliverRawMail,
+  listSentMails,
+  type CustomerMail,
+} from '@/dev/simulators/mail/mailSimulatorClient';
+import type { SendMessageRequest } from '@/domain/callables/messages';
+import type { Workspace } from '@/domain/models/workspace';
+import { pollMailbox } from '@/functions/src/channels/email/polling/pollMailbox';
+import { getChannels } from '@/functions/src/core/collections';
+import { sendMessage } from '@/functions/src/messages/sendMessage';
+
+import { CUSTOMER_EMAIL } from '../customers';
+import { callFunction } from './callables';
+import { listContacts } from './records';
+import { createTestWorkspace } from './workspaces';
+
+/** A workspace whose e-mail channel is connected to the simulated mailbox `address`. */
+export async function createEmailWorkspace(fields: Partial<Workspace> = {}) {
+  const workspace = await createTestWorkspace(fields);
+  const account = await connectEmailChannel(workspace.id);
+  return { ...workspace, account, address: account.address };
+}
+
+export type EmailWorkspace = Awaited<ReturnType<typeof createEmailWorkspace>>;
+
+export async function getEmailChannel(workspace: { id: string }) {
+  return (await getChannels(workspace.id).doc('email').get()).data();
+}
+
+/** Delivers a mail from the customer, polls, and returns its Message-ID. */
+export async function receiveEmail(workspace: EmailWorkspace, mail: Partial<CustomerMail> = {}) {
+  const defaults = { from: CUSTOMER_EMAIL, subject: 'Order 10517', text: 'Where is my order?' };
+  const messageId = await deliverMail(workspace.address, { ...defaults, ...mail });
+  await pollMailbox(workspace.id);
+  return messageId;
+}
+
+/** Delivers `sources` in order, then polls once. */
+export async function receiveRawEmails(workspace: EmailWorkspace, ...sources: string[]) {
+  for (const source of sources) {
+    await deliverRawMail(workspace.address, source);
+  }
+  await pollMailbox(workspace.id);
+}
+
+/** Answers the workspace's newest contact, and returns the stored message. */
+export async function sendEmailReply(
+  workspace: EmailWorkspace,
+  request: Partial<SendMessageRequest> = {},
+) {
+  const contact = (await listContacts(workspace)).at(-1);
+  const response = await callFunction(sendMessage, workspace.agent, {
+    messageId: randomUUID(),
+    contactId: contact.id,
+    conversationId: contact.conversationId,
+    recipient: { channel: 'email', address: contact.identities[0].address },
+    body: 'It ships today.',
+    subject: 'Re: Order 10517',
+    attachmentIds: [],
+    template: null,
+    ...request,
+  });
+  return response.message;
+}
+
+/** A workspace in which the customer wrote and an agent answered with `message`, sent as `mail`. */
+export async function createAnsweredEmail() {
+  const workspace = await createEmailWorkspace();
+  await receiveEmail(workspace);
+  const message = await sendEmailReply(workspace);
+  const [mail] = await listSentMails(workspace.address);
+  return { workspace, message, mail };
+}

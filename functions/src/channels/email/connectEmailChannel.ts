@@ -1,0 +1,34 @@
+import { connectEmailChannelContract } from '@/domain/callables/channels';
+import { AppError } from '@/domain/errors';
+import { canReusePassword, type EmailSettings } from '@/domain/models/emailSettings';
+
+import { findMailAccount } from './mailAccount';
+import { saveMailAccount } from './saveMailAccount';
+import { testMailAccount } from './testMailAccount';
+import { requireAdmin } from '../../core/authorization';
+import { defineCallable } from '../../core/defineCallable';
+
+async function requireStoredPassword(
+  workspaceId: string,
+  settings: EmailSettings,
+): Promise<string> {
+  const storedAccount = await findMailAccount(workspaceId);
+  if (storedAccount === null || !canReusePassword(storedAccount, settings)) {
+    throw new AppError(
+      'mail_password_required',
+      `Workspace ${workspaceId} has no stored password for these hosts and this username`,
+    );
+  }
+  return storedAccount.password;
+}
+
+export const connectEmailChannel = defineCallable({
+  contract: connectEmailChannelContract,
+  authorize: requireAdmin,
+  handle: async ({ workspace }, request) => {
+    const password = request.password || (await requireStoredPassword(workspace.id, request));
+    const account = { ...request, password };
+    await saveMailAccount(workspace.id, account, await testMailAccount(account));
+    return {};
+  },
+});

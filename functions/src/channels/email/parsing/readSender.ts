@@ -1,0 +1,41 @@
+import { normalizeEmail } from '@/domain/rules/addresses';
+import { parseAddressHeader, type EmailAddress, type ParsedMail } from 'mailparser';
+
+import { cleanHeaderText, findHeader } from './headers';
+import type { EmailSender } from './parsedEmail';
+import { MAX_ADDRESS_LENGTH, MAX_DISPLAY_NAME_LENGTH } from '../limits';
+
+/** Looser than the rule for typed input: any address that a reply could reach identifies a contact. */
+const ADDRESS_PATTERN = /^[^\s<>\p{Cc}]+@[^\s<>@\p{Cc}]+$/u;
+
+interface Mailbox {
+  address: string;
+  name: string;
+}
+
+function listMailboxes(entries: EmailAddress[] = []): Mailbox[] {
+  return entries
+    .flatMap((entry) => entry.group ?? [entry])
+    .map(({ address = '', name }) => ({ address: normalizeEmail(address), name }))
+    .filter(({ address }) => address.length <= MAX_ADDRESS_LENGTH && ADDRESS_PATTERN.test(address));
+}
+
+/**
+ * Reply-To comes first: contact forms and marketplaces send every customer's mail from one address.
+ * A Reply-To that names the shop itself would make replies loop, so it is ignored.
+ */
+export function readSender(mail: ParsedMail, shopAddress: string | null): EmailSender {
+  const [from] = [
+    ...listMailboxes(mail.from?.value),
+    ...listMailboxes(parseAddressHeader(findHeader(mail, 'sender') ?? '').value),
+  ];
+  const replyTo = listMailboxes(mail.replyTo?.value).find(({ address }) => address !== shopAddress);
+  const contact = replyTo ?? from;
+  const fromName = contact?.address === from?.address ? mail.from?.value[0]?.name : undefined;
+  const name = cleanHeaderText(contact?.name || (fromName ?? ''), MAX_DISPLAY_NAME_LENGTH);
+  return {
+    fromAddress: from?.address ?? null,
+    contactAddress: contact?.address ?? null,
+    contactName: name === '' || normalizeEmail(name) === contact?.address ? null : name,
+  };
+}

@@ -1,0 +1,106 @@
+import * as logger from 'firebase-functions/logger';
+import type { ImapFlow } from 'imapflow';
+import pLimit from 'p-limit';
+
+import { downloadMails, type FetchedEmail, type MailListing } from './fetchMail';
+import { storeEmail } from '../inbound/storeEmail';
+import type { MailAccount } from '../mailAccount';
+import type { ParsedEmail } from '../parsing/parsedEmail';
+import { describeError, parseMailError } from '../transport/connectionErrors';
+
+const MAX_DOWNLOAD_BYTES = 4 * 1024 * 1024;
+const SENDER_CONCURRENCY = 25;
+
+/** Shared by all mailboxes of the process: a mail takes several times its size while it is parsed. */
+const limitLargeDownloads = pLimit(2);
+
+export interface ImportContext {
+  workspaceId: string;
+  account: MailAccount;
+  client: ImapFlow;
+}
+
+interface Download {
+  listings: MailListing[];
+  sizeBytes: number;
+}
+
+/** Consecutive mails of up to `MAX_DOWNLOAD_BYTES` in all. A larger mail is downloaded alone. */
+function planDownloads(listings: MailListing[]): Download[] {
+  const downloads: Download[] = [];
+  for (const listing of listings) {
+    const download = downloads.at(-1);
+    if (download !== undefined && download.sizeBytes + listing.sizeBytes <= MAX_DOWNLOAD_BYTES) {
+      download.listings.push(listing);
+      download.sizeBytes += listing.sizeBytes;
+    } else {
+      downloads.push({ listings: [listing], sizeBytes: listing.sizeBytes });
+    }
+  }
+  return downloads;
+}
+
+/** A server refuses a whole FETCH for one damaged mail, so the others are then fetched singly. */
+async function downloadReadableMails(
+  context: ImportContext,
+  listings: MailListing[],
+): Promise<FetchedEmail[]> {
+  try {
+    return await downloadMails(context.client, listings);
+  } catch (error) {
+    if (parseMailError(error).responseStatus !== 'NO') {
+      throw error;
+    }
+    logger.warn(`FETCH in workspace ${context.workspaceId} was refused: ${describeError(error)}`);
+  }
+  const mails: FetchedEmail[] = [];
+  for (const listing of listings.length > 1 ? listings : []) {
+    mails.push(...(await downloadReadableMails(context, [listing])));
+  }
+  return mails;
+}
+
+/** Stores one sender's mails in order and different senders' side by side. Returns the stored UIDs. */
+async function importDownload(context: ImportContext, download: Download): Promise<number[]> {
+  const { workspaceId, account } = context;
+  const { parseEmail } = await import('../parsing/parseEmail');
+  const mailsBySender = new Map<string | null, { uid: number; email: ParsedEmail }[]>();
+  for (const mail of await downloadReadableMails(context, download.listings)) {
+    const email = await parseEmail(mail, account.address);
+    const senderMails = mailsBySender.get(email.contactAddress) ?? [];
+    mailsBySender.set(email.contactAddress, [...senderMails, { uid: mail.uid, email }]);
+  }
+
+  const storedUids: number[] = [];
+  const limitSenders = pLimit(SENDER_CONCURRENCY);
+  const senderTasks = [...mailsBySender.values()].map((senderMails) =>
+    limitSenders(async () => {
+      for (const { uid, email } of senderMails) {
+        try {
+          await storeEmail(workspaceId, account.address, email);
+          storedUids.push(uid);
+        } catch (error) {
+          logger.error(`Storing the mail with UID ${uid} in ${workspaceId} failed`, error);
+        }
+      }
+    }),
+  );
+  await Promise.all(senderTasks);
+  return storedUids;
+}
+
+/** Imports the listed mails, and returns the UIDs of those that must be tried again. */
+export async function importBatch(
+  context: ImportContext,
+  listings: MailListing[],
+): Promise<number[]> {
+  const storedUids: number[] = [];
+  for (const download of planDownloads(listings)) {
+    const uids =
+      download.sizeBytes > MAX_DOWNLOAD_BYTES
+        ? await limitLargeDownloads(importDownload, context, download)
+        : await importDownload(context, download);
+    storedUids.push(...uids);
+  }
+  return listings.map(({ uid }) => uid).filter((uid) => !storedUids.includes(uid));
+}
