@@ -1,4 +1,5 @@
 import { listPlaceholders } from './placeholders';
+import type { Template } from '../models/template';
 
 /** Templates made elsewhere may number their placeholders: {{1}}, {{2}}. */
 export function isPositionalPlaceholder(name: string): boolean {
@@ -11,4 +12,9 @@ export function listTemplateParameters(body: string): string[] {
   return names.every(isPositionalPlaceholder)
     ? names.sort((first, second) => Number(first) - Number(second))
     : names;
+}
+
+/** WhatsApp refuses edits during a review. A header's or button's example cannot be submitted again. */
+export function isTemplateBodyLocked(template: Template): boolean {
+  return template.approval === 'pending' || template.hasUnsupportedParameters;
 }

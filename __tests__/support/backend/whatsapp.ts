@@ -12,6 +12,7 @@ import type { SendMessageRequest } from '@/domain/callables/messages';
 import type { Message } from '@/domain/models/message';
 import { getCallbackUrl } from '@/functions/src/channels/whatsapp/whatsappWebhook';
 import { changeConversationStatus } from '@/functions/src/conversations';
+import { getChannels, getMessages } from '@/functions/src/core/collections';
 import { retryMessage, sendMessage } from '@/functions/src/messages';
 
 import { callFunction } from './callables';
@@ -94,4 +95,12 @@ export async function closeFirstConversation(workspace: WhatsappWorkspace) {
     status: 'closed',
     lastSeenEntryId: lastUnreadEntryId,
   });
+}
+
+export async function getWhatsappChannel(workspace: { id: string }) {
+  return (await getChannels(workspace.id).doc('whatsapp').get()).data();
+}
+
+export async function reloadMessage({ workspaceId, conversationId, id }: Message) {
+  return (await getMessages(workspaceId, conversationId).doc(id).get()).data();
 }

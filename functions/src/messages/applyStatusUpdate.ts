@@ -2,6 +2,7 @@ import type { Message, SendError } from '@/domain/models/message';
 import { advanceStatus } from '@/domain/rules/messageStatus';
 import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
 
+import { recordReply } from './recordReply';
 import { prepareReopening, requireConversation } from '../conversations/conversationDocuments';
 import { getMessages } from '../core/collections';
 import { addGuardedUpdate, requireDocument, retryOnConflict } from '../core/documents';
@@ -16,14 +17,24 @@ export interface StatusUpdate {
   providerMessageId?: string;
 }
 
+/** `delivery_unconfirmed` means that nothing is known, so it never overrides a provider's report. */
+function getStatusChanges(message: Message, update: StatusUpdate): Partial<Message> {
+  const error = update.error ?? null;
+  if (error === 'delivery_unconfirmed' && message.status !== 'queued') {
+    return {};
+  }
+  const status = advanceStatus(message.status, update.status);
+  const explainsFailure = message.error === 'delivery_unconfirmed' && error !== null;
+  return status !== message.status || explainsFailure ? { status, error } : {};
+}
+
 function getMessageChanges(message: Message, update: StatusUpdate): Partial<Message> {
   if (update.attemptNumber !== message.attemptNumber) {
     return {};
   }
-  const status = advanceStatus(message.status, update.status);
   const { providerMessageId } = update;
   return {
-    ...(status !== message.status && { status, error: update.error ?? null }),
+    ...getStatusChanges(message, update),
     ...(providerMessageId !== undefined &&
       message.providerMessageId === null && { providerMessageId }),
   };
@@ -72,10 +83,14 @@ export function applyStatusUpdate(
       );
     }
     const isFailed = message.status === 'failed';
-    if (isFailed !== (document.data.status === 'failed')) {
+    const wasFailed = document.data.status === 'failed';
+    if (isFailed !== wasFailed) {
       await addFailureMark(batch, message, isFailed);
     }
     await batch.commit();
+    if (wasFailed && !isFailed) {
+      await recordReply(message);
+    }
     return message;
   });
 }

@@ -1,1 +1,3 @@
-export {};
+export { deleteTemplate } from './deleteTemplate';
+export { pollWhatsappTemplates } from './pollWhatsappTemplates';
+export { saveTemplate } from './saveTemplate';

@@ -1,3 +1,4 @@
+import { AppError } from '@/domain/errors';
 import { whatsappSettingsSchema } from '@/domain/models/whatsappSettings';
 import { z } from 'zod';
 
@@ -15,4 +16,14 @@ export type WhatsappCredentials = z.infer<typeof whatsappCredentialsSchema>;
 
 export function findWhatsappCredentials(workspaceId: string): Promise<WhatsappCredentials | null> {
   return findChannelSecret(workspaceId, 'whatsapp', whatsappCredentialsSchema);
+}
+
+export async function requireWhatsappCredentials(
+  workspaceId: string,
+): Promise<WhatsappCredentials> {
+  const credentials = await findWhatsappCredentials(workspaceId);
+  if (credentials === null) {
+    throw new AppError('channel_not_connected', `${workspaceId} has no WhatsApp credentials`);
+  }
+  return credentials;
 }

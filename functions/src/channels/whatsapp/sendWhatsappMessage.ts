@@ -4,11 +4,12 @@ import { z } from 'zod';
 
 import { buildSendRequest } from './buildSendRequest';
 import { findWhatsappCredentials, type WhatsappCredentials } from './credentials';
-import { classifyErrorCode } from './graph/errorCodes';
+import { classifyErrorCode, isTemplateFailure } from './graph/errorCodes';
 import { GraphError, isConnectFailure, requestGraph } from './graph/graphClient';
 import { uploadMedia } from './graph/mediaApi';
 import { attachmentStore } from '../../attachments/firestoreAttachmentStore';
 import type { ChannelSender, SendFailure, SendResult } from '../../messages/channelSender';
+import { refreshTemplates } from '../../templates/syncTemplates';
 
 const UNREACHABLE: SendFailure = { outcome: 'transient', error: 'provider_unreachable' };
 const UNCONFIRMED: SendFailure = { outcome: 'failed', error: 'delivery_unconfirmed' };
@@ -75,6 +76,10 @@ export const sendWhatsappMessage: ChannelSender = async (attempt) => {
     return await postMessage(credentials, buildSendRequest(attempt, mediaId));
   } catch (error) {
     logger.warn(`Sending message ${message.id} failed`, error);
-    return classifySendError(error);
+    const failure = classifySendError(error);
+    if (isTemplateFailure(failure)) {
+      await refreshTemplates(message.workspaceId);
+    }
+    return failure;
   }
 };

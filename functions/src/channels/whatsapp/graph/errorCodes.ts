@@ -1,6 +1,7 @@
 import type { ChannelError } from '@/domain/models/channel';
 import type { SendError } from '@/domain/models/message';
 
+import { GraphError } from './graphClient';
 import type { SendFailure } from '../../../messages/channelSender';
 
 /** Also returned for an id that does not exist, or that the token may not read. */
@@ -51,4 +52,24 @@ export function classifyErrorCode(errorCode: number): SendFailure {
     return { outcome: 'failed', error: 'channel_unavailable', channelError };
   }
   return { outcome: 'failed', error: findByCode(MESSAGE_ERRORS, errorCode) ?? 'provider_rejected' };
+}
+
+/** True if the failure shows that the stored template differs from WhatsApp's. */
+export function isTemplateFailure({ error }: SendFailure): boolean {
+  return error === 'template_unavailable' || error === 'template_parameters_invalid';
+}
+
+/** True if WhatsApp refused the request and would refuse it again. */
+export function isPermanentRefusal(error: unknown): error is GraphError {
+  return (
+    error instanceof GraphError &&
+    error.httpStatus < 500 &&
+    classifyErrorCode(error.errorCode).outcome === 'failed'
+  );
+}
+
+export function isInvalidTokenError(error: unknown): boolean {
+  return (
+    error instanceof GraphError && findChannelError(error.errorCode) === 'whatsapp_token_invalid'
+  );
 }

@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import { storeMessage } from './storeMessage';
 import { storeReaction } from './storeReaction';
 import { storeStatus } from './storeStatus';
+import { refreshTemplates } from '../../../templates/syncTemplates';
 import type { WhatsappCredentials } from '../credentials';
 import type { UsableEvent, WebhookEvent } from '../parser/webhookEvents';
 
@@ -48,7 +49,7 @@ function storeEvent(workspaceId: string, event: UsableEvent): Promise<void> {
     case 'status':
       return storeStatus(workspaceId, event);
     case 'template':
-      return Promise.resolve();
+      return refreshTemplates(workspaceId, event);
   }
 }
 

@@ -5,8 +5,9 @@ import { findDocument } from '../../../core/documents';
 import { applyStatusUpdate } from '../../../messages/applyStatusUpdate';
 import type { SendFailure } from '../../../messages/channelSender';
 import { getReceiptReference, type Receipt } from '../../../routing/receipts';
+import { refreshTemplates } from '../../../templates/syncTemplates';
 import { reportChannelError } from '../../channelState';
-import { classifyErrorCode } from '../graph/errorCodes';
+import { classifyErrorCode, isTemplateFailure } from '../graph/errorCodes';
 import type { StatusEvent } from '../parser/webhookEvents';
 
 interface ReportedAttempt {
@@ -55,5 +56,8 @@ export async function storeStatus(workspaceId: string, event: StatusEvent): Prom
   });
   if (failure?.outcome === 'failed' && failure.channelError !== undefined) {
     await reportChannelError(workspaceId, 'whatsapp', failure.channelError);
+  }
+  if (failure !== null && isTemplateFailure(failure)) {
+    await refreshTemplates(workspaceId);
   }
 }

@@ -13,7 +13,7 @@ import {
   updateDocument,
 } from '../../../core/documents';
 import { firestore } from '../../../core/firebaseAdmin';
-import { findWhatsappCredentials } from '../credentials';
+import { requireWhatsappCredentials } from '../credentials';
 import { INVALID_PARAMETER_CODE } from '../graph/errorCodes';
 import { GraphError } from '../graph/graphClient';
 import { fetchMediaBytes, fetchMediaLocation } from '../graph/mediaApi';
@@ -39,10 +39,7 @@ function leaseJob(key: DownloadJobKey): Promise<DownloadJob | null> {
 
 async function downloadAttachment(job: DownloadJob, attachment: Attachment): Promise<Attachment> {
   const { workspaceId, messageId, mediaId } = job;
-  const credentials = await findWhatsappCredentials(workspaceId);
-  if (credentials === null) {
-    throw new Error(`Workspace ${workspaceId} has no WhatsApp credentials`);
-  }
+  const credentials = await requireWhatsappCredentials(workspaceId);
   const { url, sizeBytes } = await fetchMediaLocation(credentials, mediaId);
   if (sizeBytes > MAX_ATTACHMENT_BYTES) {
     return { ...attachment, sizeBytes, state: 'too_large' };
