@@ -1,8 +1,18 @@
-import { contactSchema, type Contact } from '@/domain/models/contact';
-import { hasGeneratedName } from '@/domain/rules/contactNames';
-import { createSearchText, foldText, parseSearchQuery } from '@/domain/rules/search';
+import { buildContactTombstone, contactSchema, type Contact } from '@/domain/models/contact';
+import { conversationSchema, type Conversation } from '@/domain/models/conversation';
+import { getContactSortKey } from '@/domain/rules/contactOrder';
+import { getNextConversationId } from '@/domain/rules/routing';
+import { createSearchText, parseSearchQuery } from '@/domain/rules/search';
 
-import { selectData, upsertRows, type Database, type SqlValue, type SyncedRow } from './database';
+import {
+  JSON_LIST,
+  selectData,
+  upsertRows,
+  type Database,
+  type SqlValue,
+  type SyncedRow,
+} from './database';
+import { CONTACT_STREAM_KEY, readSyncState } from './syncStates';
 import type { SyncedDocument } from '../api/documentApi';
 
 export interface SqlCondition {
@@ -10,12 +20,24 @@ export interface SqlCondition {
   parameters: SqlValue[];
 }
 
-function toContactRow({ data: contact, updatedAt }: SyncedDocument<Contact>): SyncedRow {
+export interface ContactPageRequest {
+  searchQuery: string;
+  excludedContactId?: string;
+  rowLimit: number;
+}
+
+export interface ContactPage {
+  contacts: Contact[];
+  /** False until the first sync has cached every contact. */
+  isBackfillComplete: boolean;
+}
+
+/** A deleted contact keeps a row, so that a late page with its older state cannot restore it. */
+function toContactRow({ data, updatedAt }: SyncedDocument<Contact>): SyncedRow {
+  const contact = data.deletedAt === null ? data : buildContactTombstone(data);
   return {
     id: contact.id,
-    sort_name: foldText(
-      hasGeneratedName(contact) ? (contact.profileName ?? contact.name) : contact.name,
-    ),
+    sort_name: getContactSortKey(contact),
     search_text: createSearchText(contact),
     is_deleted: Number(contact.deletedAt !== null),
     updated_at: updatedAt,
@@ -23,14 +45,34 @@ function toContactRow({ data: contact, updatedAt }: SyncedDocument<Contact>): Sy
   };
 }
 
-export function storeContacts(
+/** A conversation that the server has not started yet has no document whose deletion would sync. */
+async function removeUnstartedConversations(
+  database: Database,
+  contacts: Contact[],
+): Promise<void> {
+  const conversationIds = contacts
+    .filter(({ deletedAt, mergedIntoId }) => deletedAt !== null && mergedIntoId === null)
+    .map(getNextConversationId);
+  if (conversationIds.length === 0) {
+    return;
+  }
+  for (const table of ['drafts', 'outbox']) {
+    await database.runAsync(`DELETE FROM ${table} WHERE conversation_id IN ${JSON_LIST}`, [
+      JSON.stringify(conversationIds),
+    ]);
+  }
+}
+
+export async function storeContacts(
   database: Database,
   documents: SyncedDocument<Contact>[],
 ): Promise<void> {
-  return upsertRows(database, 'contacts', documents.map(toContactRow));
+  const contacts = documents.map((document) => document.data);
+  await upsertRows(database, 'contacts', documents.map(toContactRow));
+  await removeUnstartedConversations(database, contacts);
 }
 
-/** Follows merges to the contact that survived them. A deleted contact is returned with its `deletedAt`. */
+/** Follows merges to the contact that survived them. A deleted contact is returned as its tombstone. */
 export async function readContact(database: Database, contactId: string): Promise<Contact | null> {
   const [contact] = await selectData(
     database,
@@ -51,4 +93,34 @@ export function createSearchCondition(query: string): SqlCondition {
     (spellings) => `(${spellings.map(() => 'instr(search_text, ?)').join(' OR ')})`,
   );
   return { sql: ['true', ...termConditions].join(' AND '), parameters: terms.flat() };
+}
+
+export async function readContactPage(
+  database: Database,
+  { searchQuery, excludedContactId, rowLimit }: ContactPageRequest,
+): Promise<ContactPage> {
+  const { sql, parameters } = createSearchCondition(searchQuery);
+  const contacts = await selectData(
+    database,
+    contactSchema,
+    `SELECT data FROM contacts WHERE is_deleted = 0 AND ${sql} AND id IS NOT ?
+     ORDER BY sort_name, id LIMIT ?`,
+    [...parameters, excludedContactId ?? null, rowLimit],
+  );
+  const syncState = await readSyncState(database, CONTACT_STREAM_KEY);
+  return { contacts, isBackfillComplete: syncState?.backfillCursor === null };
+}
+
+/** The non-closed conversation first, then the closed ones from newest to oldest. */
+export function readContactConversations(
+  database: Database,
+  contactId: string,
+): Promise<Conversation[]> {
+  return selectData(
+    database,
+    conversationSchema,
+    `SELECT data FROM conversations WHERE contact_id = ? AND NOT is_deleted
+     ORDER BY status = 'closed', last_message_at DESC`,
+    [contactId],
+  );
 }

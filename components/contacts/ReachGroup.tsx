@@ -1,0 +1,73 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Contact, ContactIdentity } from '@/domain/models/contact';
+import { isProviderUserId } from '@/domain/rules/addresses';
+import { getIdentityKey } from '@/domain/rules/contactEdit';
+import { getContactFirstName } from '@/domain/rules/contactNames';
+import { useCopyText } from '@/hooks/useCopyText';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { formatIdentityAddress } from '@/lib/formatNames';
+
+import { IdentityRow } from './IdentityRow';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface ReachGroupProps {
+  contact: Contact;
+  onSelect: (identity: ContactIdentity) => void;
+  onAddIdentity: () => void;
+}
+
+/** One row per identity. A tap selects it, and a long press copies its address. */
+export function ReachGroup({ contact, onSelect, onAddIdentity }: ReachGroupProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const copyText = useCopyText();
+  const name = getContactFirstName(contact);
+
+  function renderRow(identity: ContactIdentity): ReactElement {
+    const { channel, address } = identity;
+    const actionPill = (
+      <View className="min-h-8 justify-center rounded-full bg-accent-tint px-3">
+        <Text variant="control" color="accent">
+          {t(`contacts.reach.action.${channel}`)}
+        </Text>
+      </View>
+    );
+    return (
+      <Touchable
+        key={getIdentityKey(identity)}
+        aria-label={t(`contacts.reach.label.${channel}`, {
+          address: formatIdentityAddress(address),
+        })}
+        disabled={channel === 'phone' && !isOnline}
+        onPress={() => onSelect(identity)}
+        onLongPress={isProviderUserId(address) ? undefined : () => copyText(address)}
+      >
+        <IdentityRow identity={identity} trailing={actionPill} />
+      </Touchable>
+    );
+  }
+
+  return (
+    <ListGroup
+      title={name === null ? t('contacts.reach.title') : t('contacts.reach.named', { name })}
+    >
+      {contact.identities.map(renderRow)}
+      {contact.identities.length === 0 && (
+        <ListRow
+          icon={Plus}
+          title={t('contacts.reach.addIdentity')}
+          hasChevron
+          disabled={!isOnline}
+          onPress={onAddIdentity}
+        />
+      )}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,26 @@
+import { isProviderUserId } from './addresses';
+import { getContactListName } from './contactNames';
+import { foldText } from './search';
+import type { Contact } from '../models/contact';
+
+/** Holds numbers, nameless contacts and scripts without an alphabet. It comes last. */
+const OTHER_SECTION = '#';
+
+function getSortName(contact: Contact): string {
+  const name = getContactListName(contact);
+  return isProviderUserId(name) ? '' : foldText(name).replace(/^[^\p{L}\d]+/u, '');
+}
+
+function getSection(sortName: string): string {
+  return /^\p{Ll}/u.exec(sortName)?.[0].toUpperCase() ?? OTHER_SECTION;
+}
+
+/** The letter under which the contact list shows `contact`. */
+export function getContactSection(contact: Contact): string {
+  return getSection(getSortName(contact));
+}
+
+export function getContactSortKey(contact: Contact): string {
+  const sortName = getSortName(contact);
+  return `${getSection(sortName) === OTHER_SECTION ? 1 : 0}${sortName}`;
+}
