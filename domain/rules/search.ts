@@ -32,6 +32,11 @@ function listSpellings(text: string): string[] {
   return [...new Set([foldText(text), foldText(expandedText)])];
 }
 
+/** A number query has only digits, so the tag "10-517" is also stored as "10517". */
+function removeDigitSeparators(text: string): string {
+  return text.replace(/(\d)[\s()+./\p{Pd}]+(?=\d)/gu, '$1');
+}
+
 /** The text in which `parseSearchQuery`'s terms are looked up as substrings. */
 export function createSearchText(contact: Contact): string {
   const addresses = contact.identities.map((identity) => identity.address);
@@ -43,7 +48,7 @@ export function createSearchText(contact: Contact): string {
     ...addresses,
   ];
   const spellings = fields.filter((field) => !isProviderUserId(field)).flatMap(listSpellings);
-  return [...new Set(spellings)].join(' ');
+  return [...new Set([...spellings, ...spellings.map(removeDigitSeparators)])].join(' ');
 }
 
 function listTermSpellings(term: string): string[] {
@@ -52,7 +57,7 @@ function listTermSpellings(term: string): string[] {
   }
   // "0151 …" and "0049 151 …" are stored as "+49151…".
   const digits = term.replace('(0)', '').replace(/\D/g, '');
-  return [...new Set([term, digits.replace(/^0{1,2}(?=[1-9])/, '')])];
+  return [digits.replace(/^0{1,2}(?=[1-9])/, '')];
 }
 
 /**

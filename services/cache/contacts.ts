@@ -6,6 +6,7 @@ import { createSearchText, parseSearchQuery } from '@/domain/rules/search';
 
 import {
   JSON_LIST,
+  selectCount,
   selectData,
   upsertRows,
   type Database,
@@ -14,6 +15,8 @@ import {
 } from './database';
 import { CONTACT_STREAM_KEY, readSyncState } from './syncStates';
 import type { SyncedDocument } from '../api/documentApi';
+
+const SELECTIVITY_SAMPLE_SIZE = 300;
 
 export interface SqlCondition {
   sql: string;
@@ -86,20 +89,46 @@ export async function readContact(database: Database, contactId: string): Promis
   return contact.mergedIntoId === null ? contact : readContact(database, contact.mergedIntoId);
 }
 
-/** A condition on `contacts.search_text`. `instr` takes "%" and "_" literally. */
-export function createSearchCondition(query: string): SqlCondition {
-  const terms = parseSearchQuery(query);
+/** `instr` takes "%" and "_" literally. SQLite tests `terms` in their order. */
+function createTermsCondition(terms: string[][]): SqlCondition {
   const termConditions = terms.map(
     (spellings) => `(${spellings.map(() => 'instr(search_text, ?)').join(' OR ')})`,
   );
   return { sql: ['true', ...termConditions].join(' AND '), parameters: terms.flat() };
 }
 
+/** A condition on `contacts.search_text`. */
+export function createSearchCondition(query: string): SqlCondition {
+  return createTermsCondition(parseSearchQuery(query));
+}
+
+/** With the rarest term first, a scan tests about one term per contact, however many there are. */
+async function sortBySelectivity(database: Database, terms: string[][]): Promise<string[][]> {
+  if (terms.length < 2) {
+    return terms;
+  }
+  const countedTerms = await Promise.all(
+    terms.map(async (term) => {
+      const { sql, parameters } = createTermsCondition([term]);
+      const matchCount = await selectCount(
+        database,
+        `SELECT count(*) AS count FROM (SELECT search_text FROM contacts LIMIT ?) WHERE ${sql}`,
+        [SELECTIVITY_SAMPLE_SIZE, ...parameters],
+      );
+      return { term, matchCount };
+    }),
+  );
+  return countedTerms
+    .sort((first, second) => first.matchCount - second.matchCount)
+    .map(({ term }) => term);
+}
+
 export async function readContactPage(
   database: Database,
   { searchQuery, excludedContactId, rowLimit }: ContactPageRequest,
 ): Promise<ContactPage> {
-  const { sql, parameters } = createSearchCondition(searchQuery);
+  const terms = await sortBySelectivity(database, parseSearchQuery(searchQuery));
+  const { sql, parameters } = createTermsCondition(terms);
   const contacts = await selectData(
     database,
     contactSchema,
