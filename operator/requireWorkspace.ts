@@ -1,6 +1,7 @@
 import { idSchema } from '@/domain/models/common';
 import type { Workspace } from '@/domain/models/workspace';
 import { parseTypedEmail } from '@/domain/rules/addresses';
+import { isActiveAdmin } from '@/domain/rules/teamRoles';
 import { getAgents, getWorkspaces } from '@/functions/src/core/collections';
 import { findDocument } from '@/functions/src/core/documents';
 
@@ -12,7 +13,7 @@ async function findWorkspaceId(idOrAdminEmail: string): Promise<string | undefin
   const agents = await getAgents().where('email', '==', email).get();
   return agents.docs
     .map((snapshot) => snapshot.data())
-    .find((agent) => agent.active && agent.role === 'admin')?.workspaceId;
+    .find(isActiveAdmin)?.workspaceId;
 }
 
 /** Resolves the `--workspace` option: a workspace's id, or the e-mail address of one of its admins. */

@@ -1,20 +1,52 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
+import { clearInitialURL } from 'expo-linking';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { useColors } from '@/hooks/useColors';
+import { setPendingRoute, usePendingRouteStore } from '@/stores/pendingRouteStore';
+
+import { createLinking } from './linking';
+import type { StackParamList } from './stack';
+
+interface NavigationRootProps {
+  /** The route beneath one that a link or the previous stage of the session opens. */
+  homeRouteName?: keyof StackParamList;
+  children: ReactNode;
+}
+
+function getPendingState(homeRouteName: string): InitialState | undefined {
+  const { pendingRoute } = usePendingRouteStore.getState();
+  return pendingRoute === null ? undefined : { routes: [{ name: homeRouteName }, pendingRoute] };
+}
+
+function handleReady(): void {
+  setPendingRoute(null);
+  clearInitialURL();
+  hideSplashScreen();
+}
 
 /** Sheets render at this level, so they see every context that is provided above it. */
-export function NavigationRoot({ children }: { children: ReactNode }): ReactElement {
+export function NavigationRoot({
+  homeRouteName = 'Tabs',
+  children,
+}: NavigationRootProps): ReactElement {
   const { surface } = useColors();
+  const [initialState] = useState(() => getPendingState(homeRouteName));
+  const linking = useMemo(() => createLinking(homeRouteName), [homeRouteName]);
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: surface } }),
     [surface],
   );
 
   return (
-    <NavigationContainer theme={theme} onReady={hideSplashScreen}>
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      initialState={initialState}
+      onReady={handleReady}
+    >
       <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
     </NavigationContainer>
   );

@@ -5,29 +5,36 @@ import { useSessionWatcher } from '@/hooks/session/useSessionWatcher';
 import { useSubscriptionGate } from '@/hooks/session/useSubscriptionGate';
 import { MemberContext } from '@/providers/MemberContext';
 
-import { NavigationRoot } from './NavigationRoot';
 import { WorkspaceNavigator } from './WorkspaceNavigator';
-import { AccountNavigator } from '../account/AccountNavigator';
+import {
+  ClosedGateNavigator,
+  NoWorkspaceNavigator,
+  SignedOutNavigator,
+} from '../account/accountNavigators';
+import { SessionLoadingScreen } from '../account/SessionLoadingScreen';
 
 /** Shows the workspace to a member whose gate is open, and the account screens to everyone else. */
 export function RootNavigator(): ReactElement | null {
-  useSessionWatcher();
+  const restartSessionWatcher = useSessionWatcher();
   const session = useSession();
   const gate = useSubscriptionGate();
-  const member = session.status === 'member' ? session : null;
 
-  if (session.status === 'restoring' || (member !== null && gate === null)) {
-    return null;
+  switch (session.status) {
+    case 'restoring':
+      return null;
+    case 'signed_out':
+      return <SignedOutNavigator />;
+    case 'loading':
+      return <SessionLoadingScreen error={session.error} onRetry={restartSessionWatcher} />;
+    case 'no_workspace':
+      return <NoWorkspaceNavigator />;
+    case 'member':
+      return (
+        gate && (
+          <MemberContext value={session}>
+            {gate.isOpen ? <WorkspaceNavigator /> : <ClosedGateNavigator />}
+          </MemberContext>
+        )
+      );
   }
-  return (
-    <MemberContext value={member}>
-      {member !== null && gate?.isOpen ? (
-        <WorkspaceNavigator />
-      ) : (
-        <NavigationRoot key={session.status}>
-          <AccountNavigator session={session} />
-        </NavigationRoot>
-      )}
-    </MemberContext>
-  );
 }

@@ -1,18 +1,18 @@
-import Lock from 'lucide-react-native/icons/lock';
-import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BrandPanel } from '@/components/signIn/BrandPanel';
+import { CredentialFields } from '@/components/signIn/CredentialFields';
+import { FooterLink } from '@/components/signIn/FooterLink';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
-import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '@/components/ui/TextField';
-import { useSignIn } from '@/hooks/session/useSignIn';
+import { useSignIn } from '@/hooks/signIn/useSignIn';
 
-export function SignInScreen(): ReactElement {
+import type { ScreenProps } from '../navigation/stack';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const { form, submit, isPending, error } = useSignIn();
 
@@ -21,28 +21,24 @@ export function SignInScreen(): ReactElement {
       <Text role="heading" variant="subtitle" className="mt-3">
         {t('signIn.title')}
       </Text>
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
-        control={form.control}
-        name="email"
-        label={t('signIn.email')}
-        icon={Mail}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+      <CredentialFields
+        form={form}
+        passwordProps={{ autoComplete: 'current-password' }}
+        onSubmit={submit}
       />
-      <FormTextField
-        {...PASSWORD_INPUT_PROPS}
-        control={form.control}
-        name="password"
-        label={t('signIn.password')}
-        icon={Lock}
-        autoComplete="current-password"
-        enterKeyHint="done"
-        onSubmitEditing={submit}
+      <Button
+        variant="link"
+        label={t('signIn.forgotPassword')}
+        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        className="-my-3 self-end"
       />
       <ErrorBanner error={error} onRetry={submit} />
       <Button label={t('signIn.submit')} onPress={submit} isLoading={isPending} />
+      <FooterLink
+        question={t('signIn.newHere')}
+        label={t('signIn.createAccount')}
+        onPress={() => navigation.navigate('CreateAccount')}
+      />
     </ScrollContent>
   );
 }

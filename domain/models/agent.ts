@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { idSchema, localeSchema } from './common';
 
+/** `firestore.rules` states the same limit. */
+export const MAX_DISPLAY_NAME_LENGTH = 80;
+
 export const roleSchema = z.enum(['admin', 'agent']);
 
 export const agentSchema = z.object({
@@ -19,3 +22,6 @@ export const agentSchema = z.object({
 
 export type Role = z.infer<typeof roleSchema>;
 export type Agent = z.infer<typeof agentSchema>;
+
+/** The fields that an agent writes to their own record. */
+export type AgentProfile = Pick<Agent, 'displayName' | 'pushEnabled' | 'locale'>;

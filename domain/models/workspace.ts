@@ -3,6 +3,9 @@ import { z } from 'zod';
 
 import { epochMsSchema, idSchema, localeSchema } from './common';
 
+export const TRIAL_DURATION_DAYS = 14;
+export const MAX_WORKSPACE_NAME_LENGTH = 80;
+
 export const countryCodeSchema = z.custom<CountryCode>(
   (value) => typeof value === 'string' && isSupportedCountry(value),
 );

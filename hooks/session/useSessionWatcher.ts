@@ -1,22 +1,18 @@
 import { useEffect, useState } from 'react';
 
-import { i18n } from '@/lib/i18n';
-import { watchSession, type Session } from '@/services/session/watchSession';
-import { useSessionStore } from '@/stores/sessionStore';
+import { watchSession } from '@/services/session/watchSession';
 
+import { applySession } from './applySession';
 import { useServices } from '../useServices';
 
-function applySession(session: Session): void {
-  if (session.status === 'member' && session.agent.locale !== i18n.language) {
-    void i18n.changeLanguage(session.agent.locale);
-  }
-  useSessionStore.setState({ session });
-}
-
-/** Keeps the session store current. A database that does not open is thrown to the error boundary. */
-export function useSessionWatcher(): void {
+/**
+ * Keeps the session store current, and returns a function that restarts the listeners. A database
+ * that does not open is thrown to the error boundary.
+ */
+export function useSessionWatcher(): () => void {
   const services = useServices();
   const [startError, setStartError] = useState<Error | null>(null);
+  const [restartCount, setRestartCount] = useState(0);
 
   useEffect(() => {
     const controller = new AbortController();
@@ -25,9 +21,10 @@ export function useSessionWatcher(): void {
       controller.abort();
       applySession({ status: 'restoring' });
     };
-  }, [services]);
+  }, [services, restartCount]);
 
   if (startError !== null) {
     throw startError;
   }
+  return () => setRestartCount((count) => count + 1);
 }

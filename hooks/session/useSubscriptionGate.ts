@@ -6,6 +6,8 @@ import { isSubscriptionGateOpen } from '@/domain/rules/subscriptionGate';
 import { useNow } from '../useNow';
 import { useServices } from '../useServices';
 
+export const SUBSCRIPTION_QUERY_KEY = ['subscription'];
+
 export interface SubscriptionGate {
   subscription: Subscription;
   isOpen: boolean;
@@ -15,7 +17,7 @@ export interface SubscriptionGate {
 export function useSubscriptionGate(): SubscriptionGate | null {
   const { subscriptionState } = useServices();
   const { data: subscription } = useQuery({
-    queryKey: ['subscription'],
+    queryKey: SUBSCRIPTION_QUERY_KEY,
     queryFn: () => subscriptionState.get(),
     meta: { tables: ['documents'] },
   });

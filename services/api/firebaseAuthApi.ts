@@ -13,7 +13,14 @@ import {
 import { AppError } from '@/domain/errors';
 
 import type { AuthApi } from './authApi';
-import { throwAppError } from './firebaseErrors';
+import { throwAppError, toAppError } from './firebaseErrors';
+
+/** Firebase reports an unknown address unless the project has e-mail enumeration protection on. */
+function ignoreUnknownAccount(error: unknown): void {
+  if (toAppError(error).code !== 'invalid_credentials') {
+    throwAppError(error);
+  }
+}
 
 export function createFirebaseAuthApi(auth: Auth): AuthApi {
   async function requireUser(): Promise<User> {
@@ -37,7 +44,7 @@ export function createFirebaseAuthApi(auth: Auth): AuthApi {
     },
     async sendPasswordReset(email, languageCode) {
       auth.languageCode = languageCode;
-      await sendPasswordResetEmail(auth, email).catch(throwAppError);
+      await sendPasswordResetEmail(auth, email).catch(ignoreUnknownAccount);
     },
     async reauthenticate(password) {
       const user = await requireUser();

@@ -1,1 +1,3 @@
-export {};
+export { acceptInvite } from './acceptInvite';
+export { createWorkspace } from './createWorkspace';
+export { deleteAccount } from './deleteAccount';

@@ -1,0 +1,53 @@
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { searchCountries } from '@/lib/countries';
+
+import type { ScreenProps } from '../navigation/stack';
+
+export function CountryScreen({ navigation, route }: ScreenProps<'Country'>): ReactElement {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const [query, setQuery] = useState('');
+  const countries = searchCountries(query);
+
+  return (
+    <Screen title={t('account.workspace.country')}>
+      <View className="w-full max-w-readable flex-1 gap-2 self-center px-4">
+        <SearchField placeholder={t('account.country.search')} value={query} onChangeText={setQuery} />
+        {countries.length === 0 ? (
+          <EmptyState
+            icon={SearchX}
+            title={t('account.country.emptyTitle')}
+            message={t('account.country.emptyMessage')}
+          />
+        ) : (
+          <FlashList
+            data={countries}
+            keyExtractor={({ code }) => code}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={{ paddingBottom: bottom }}
+            renderItem={({ item: { code, name, callingCode } }) => (
+              <ListRow
+                title={name}
+                subtitle={callingCode}
+                isSelected={code === route.params.selectedCountry}
+                onPress={() => navigation.popTo('CreateWorkspace', { country: code })}
+              />
+            )}
+          />
+        )}
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DisplayNameField } from '@/components/account/DisplayNameField';
+import { ProfilePanel } from '@/components/settings/ProfilePanel';
+import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useProfileForm } from '@/hooks/settings/useProfileForm';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { form, submit, isPending, error } = useProfileForm();
+
+  return (
+    <Screen title={t('settings.profile.title')}>
+      <ScrollContent>
+        <ProfilePanel />
+        <OfflineNotice />
+        <DisplayNameField
+          control={form.control}
+          name="displayName"
+          onSubmitEditing={isOnline ? submit : undefined}
+        />
+        <ErrorBanner error={error} onRetry={submit} />
+        <Button label={t('common.save')} isLoading={isPending} disabled={!isOnline} onPress={submit} />
+      </ScrollContent>
+    </Screen>
+  );
+}

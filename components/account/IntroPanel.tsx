@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { IconSource } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+import { SagePanel } from '../ui/SagePanel';
+import { Text } from '../ui/Text';
+
+interface IntroPanelProps {
+  icon: IconSource;
+  title: string;
+  message: string;
+}
+
+export function IntroPanel({ icon, title, message }: IntroPanelProps): ReactElement {
+  return (
+    <SagePanel className="flex-row items-center gap-3.5 rounded-card p-[18px]">
+      <IconTile icon={icon} tone="panel" size={48} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="heading" color="on-panel">
+          {title}
+        </Text>
+        <Text variant="control" weight="regular" color="on-panel-muted">
+          {message}
+        </Text>
+      </View>
+    </SagePanel>
+  );
+}

@@ -1,0 +1,47 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { playHaptic } from '@/lib/haptics';
+
+interface FormMutationOptions<Values extends FieldValues, Result> {
+  schema: z.ZodType<Values, Values>;
+  defaultValues: DefaultValues<NoInfer<Values>>;
+  submitValues: (values: Values) => Promise<Result>;
+  /** Not called if the form has unmounted by then. */
+  onSuccess?: () => void;
+}
+
+export interface FormMutation<Values extends FieldValues, Result = unknown> {
+  form: UseFormReturn<Values>;
+  submit: () => void;
+  isPending: boolean;
+  /** For the form's `ErrorBanner`. No toast is shown. */
+  error: Error | null;
+  result: Result | undefined;
+}
+
+/** A validated form and the request that it submits. */
+export function useFormMutation<Values extends FieldValues, Result>({
+  schema,
+  defaultValues,
+  submitValues,
+  onSuccess,
+}: FormMutationOptions<Values, Result>): FormMutation<Values, Result> {
+  const form = useForm<Values>({ resolver: zodResolver(schema), defaultValues });
+  const { mutate, reset, isPending, error, data } = useMutation({
+    mutationFn: (values: Values) => submitValues(values),
+    onError: () => playHaptic('error'),
+    meta: { hasInlineError: true },
+  });
+
+  function submit(): void {
+    // The keyboard's return key stays enabled while the button is not.
+    if (!isPending) {
+      void form.handleSubmit((values) => mutate(values, { onSuccess }), reset)();
+    }
+  }
+
+  return { form, submit, isPending, error, result: data };
+}
