@@ -9,8 +9,9 @@ interface FormMutationOptions<Values extends FieldValues, Result> {
   schema: z.ZodType<Values, Values>;
   defaultValues: DefaultValues<NoInfer<Values>>;
   submitValues: (values: Values) => Promise<Result>;
-  /** Not called if the form has unmounted by then. */
+  /** Neither callback is called once the form has unmounted. */
   onSuccess?: () => void;
+  onError?: (error: Error) => void;
 }
 
 export interface FormMutation<Values extends FieldValues, Result = unknown> {
@@ -28,6 +29,7 @@ export function useFormMutation<Values extends FieldValues, Result>({
   defaultValues,
   submitValues,
   onSuccess,
+  onError,
 }: FormMutationOptions<Values, Result>): FormMutation<Values, Result> {
   const form = useForm<Values>({ resolver: zodResolver(schema), defaultValues });
   const { mutate, reset, isPending, error, data } = useMutation({
@@ -39,7 +41,7 @@ export function useFormMutation<Values extends FieldValues, Result>({
   function submit(): void {
     // The keyboard's return key stays enabled while the button is not.
     if (!isPending) {
-      void form.handleSubmit((values) => mutate(values, { onSuccess }), reset)();
+      void form.handleSubmit((values) => mutate(values, { onSuccess, onError }), reset)();
     }
   }
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { deleteAccountContract } from '@/domain/callables/accounts';
-import { getErrorCode } from '@/domain/errors';
+import { getErrorCode, type ErrorCode } from '@/domain/errors';
 import { getErrorText } from '@/lib/i18n';
 import { signOut } from '@/services/session/signOut';
 import { requestConfirmation } from '@/stores/confirmationStore';
@@ -25,38 +25,34 @@ export function useDeleteAccount(): FormMutation<DeletionValues> {
   const deletion = useFormMutation({
     schema: deletionFormSchema,
     defaultValues: { password: '', isWorkspaceDeletionConfirmed: false },
-    submitValues: (values): Promise<void> => deleteAccount(values).catch(handleRefusal),
+    async submitValues({ password, ...request }) {
+      await services.auth.reauthenticate(password);
+      await services.functions.call(deleteAccountContract, request);
+      await signOut(services);
+      showToast({ message: t('account.delete.done') });
+    },
+    onError: (error): void => errorHandlers[getErrorCode(error)]?.(error),
   });
 
-  async function deleteAccount({ password, ...request }: DeletionValues): Promise<void> {
-    await services.auth.reauthenticate(password);
-    await services.functions.call(deleteAccountContract, request);
-    await signOut(services);
-    showToast({ message: t('account.delete.done') });
-  }
+  const errorHandlers: Partial<Record<ErrorCode, (error: Error) => void>> = {
+    invalid_credentials: () =>
+      deletion.form.setError('password', {
+        type: 'server',
+        message: t('account.delete.wrongPassword'),
+      }),
+    workspace_deletion_unconfirmed: (error) =>
+      requestConfirmation({
+        title: t('account.delete.workspaceTitle'),
+        message: getErrorText(error),
+        confirmLabel: t('account.delete.workspaceConfirm'),
+        isDestructive: true,
+        onConfirm() {
+          deletion.form.setValue('isWorkspaceDeletionConfirmed', true);
+          deletion.submit();
+        },
+      }),
+  };
 
-  function handleRefusal(error: unknown): void {
-    switch (getErrorCode(error)) {
-      case 'invalid_credentials':
-        return deletion.form.setError('password', {
-          type: 'server',
-          message: t('account.delete.wrongPassword'),
-        });
-      case 'workspace_deletion_unconfirmed':
-        return requestConfirmation({
-          title: t('account.delete.workspaceTitle'),
-          message: getErrorText(error),
-          confirmLabel: t('account.delete.workspaceConfirm'),
-          isDestructive: true,
-          onConfirm() {
-            deletion.form.setValue('isWorkspaceDeletionConfirmed', true);
-            deletion.submit();
-          },
-        });
-      default:
-        throw error;
-    }
-  }
-
-  return deletion;
+  const isErrorHandled = getErrorCode(deletion.error) in errorHandlers;
+  return { ...deletion, error: isErrorHandled ? null : deletion.error };
 }

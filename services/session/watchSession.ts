@@ -108,8 +108,14 @@ async function watchMembership(
       reportSession({ status: 'loading', user, error: null });
       await clearDeviceData(services);
     }
-    await writeCachedDocument(cache, CACHED_AGENT, agent);
-    await writeCachedDocument(cache, CACHED_USER, user);
+    // A sign-out during the steps above has cleared the cache, which must then stay empty.
+    if (signal.aborted) {
+      return;
+    }
+    await Promise.all([
+      writeCachedDocument(cache, CACHED_AGENT, agent),
+      writeCachedDocument(cache, CACHED_USER, user),
+    ]);
     await reportCachedMember();
     workspaceWatcher = createChildController(signal);
     const workspacePath = getWorkspacePath(agent.workspaceId);
@@ -137,7 +143,7 @@ export async function watchSession(
   const cachedUser = await cache.read((database) => readCachedDocument(database, CACHED_USER));
   const cachedMember =
     cachedUser && (await cache.read((database) => readCachedMember(database, cachedUser)));
-  if (cachedUser && cachedMember) {
+  if (cachedUser && cachedMember && !signal.aborted) {
     onSession({ status: 'member', user: cachedUser, ...cachedMember });
   }
 
