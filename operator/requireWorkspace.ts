@@ -11,9 +11,7 @@ async function findWorkspaceId(idOrAdminEmail: string): Promise<string | undefin
     return idSchema.safeParse(idOrAdminEmail.trim()).data;
   }
   const agents = await getAgents().where('email', '==', email).get();
-  return agents.docs
-    .map((snapshot) => snapshot.data())
-    .find(isActiveAdmin)?.workspaceId;
+  return agents.docs.map((snapshot) => snapshot.data()).find(isActiveAdmin)?.workspaceId;
 }
 
 /** Resolves the `--workspace` option: a workspace's id, or the e-mail address of one of its admins. */

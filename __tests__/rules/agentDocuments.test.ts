@@ -21,8 +21,10 @@ beforeAll(async () => {
 afterAll(() => rules.cleanUp());
 
 describe('an agent record', () => {
-  const createUpdate = (changes) => (firestore, { ownerId }) =>
-    updateDoc(doc(firestore, getAgentPath(ownerId)), addUpdatedAt(changes));
+  const createUpdate =
+    (changes) =>
+    (firestore, { ownerId }) =>
+      updateDoc(doc(firestore, getAgentPath(ownerId)), addUpdatedAt(changes));
 
   it('is read by members, and by its owner in any state', async () => {
     const callers = await rules.listAllowedCallers((firestore, { ownerId }) =>
@@ -96,8 +98,10 @@ describe.each([
   },
 ])('$name', ({ getPath, data, invalidChanges, expectedReaders, expectedDeleters }) => {
   const arrangeDocument = (target) => ({ [getPath(target)]: data });
-  const createWrite = (changes = {}) => (firestore, target) =>
-    setDoc(doc(firestore, getPath(target)), addUpdatedAt({ ...data, ...changes }));
+  const createWrite =
+    (changes = {}) =>
+    (firestore, target) =>
+      setDoc(doc(firestore, getPath(target)), addUpdatedAt({ ...data, ...changes }));
 
   it('is created and replaced only by its owner', async () => {
     expect(await rules.listAllowedCallers(createWrite())).toEqual(['owner']);

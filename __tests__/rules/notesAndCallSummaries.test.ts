@@ -32,7 +32,10 @@ describe('a note', () => {
 
   function createWrite(changes = {}) {
     return (firestore, target) =>
-      setDoc(doc(firestore, getNotePath(target)), addUpdatedAt({ ...buildNote(target), ...changes }));
+      setDoc(
+        doc(firestore, getNotePath(target)),
+        addUpdatedAt({ ...buildNote(target), ...changes }),
+      );
   }
 
   function arrangeConversation(fields = {}) {
@@ -60,7 +63,9 @@ describe('a note', () => {
   });
 
   it('is edited by nobody', async () => {
-    expect(await rules.listAllowedCallers(createWrite({ body: 'Edited' }), arrangeNote)).toEqual([]);
+    expect(await rules.listAllowedCallers(createWrite({ body: 'Edited' }), arrangeNote)).toEqual(
+      [],
+    );
   });
 
   it('is deleted by nobody', async () => {
@@ -106,12 +111,18 @@ describe('a call summary', () => {
   }
 
   function createUpdate(changes) {
-    return (firestore, target) => updateDoc(doc(firestore, getCallPath(target)), addUpdatedAt(changes));
+    return (firestore, target) =>
+      updateDoc(doc(firestore, getCallPath(target)), addUpdatedAt(changes));
   }
 
-  it.each(['Wants size 39.', null])('is set to %j only by the agent of that call', async (summary) => {
-    expect(await rules.listAllowedCallers(createUpdate({ summary }), arrangeCall)).toEqual(['owner']);
-  });
+  it.each(['Wants size 39.', null])(
+    'is set to %j only by the agent of that call',
+    async (summary) => {
+      expect(await rules.listAllowedCallers(createUpdate({ summary }), arrangeCall)).toEqual([
+        'owner',
+      ]);
+    },
+  );
 
   it('is set by nobody on a call without an agent', async () => {
     const callers = await rules.listAllowedCallers(createUpdate({ summary: 'Missed' }), (target) =>

@@ -22,7 +22,11 @@ export function CountryScreen({ navigation, route }: ScreenProps<'Country'>): Re
   return (
     <Screen title={t('account.workspace.country')}>
       <View className="w-full max-w-readable flex-1 gap-2 self-center px-4">
-        <SearchField placeholder={t('account.country.search')} value={query} onChangeText={setQuery} />
+        <SearchField
+          placeholder={t('account.country.search')}
+          value={query}
+          onChangeText={setQuery}
+        />
         {countries.length === 0 ? (
           <EmptyState
             icon={SearchX}

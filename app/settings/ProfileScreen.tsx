@@ -27,7 +27,12 @@ export function ProfileScreen(): ReactElement {
           onSubmitEditing={isOnline ? submit : undefined}
         />
         <ErrorBanner error={error} onRetry={submit} />
-        <Button label={t('common.save')} isLoading={isPending} disabled={!isOnline} onPress={submit} />
+        <Button
+          label={t('common.save')}
+          isLoading={isPending}
+          disabled={!isOnline}
+          onPress={submit}
+        />
       </ScrollContent>
     </Screen>
   );

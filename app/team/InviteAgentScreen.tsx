@@ -53,7 +53,9 @@ export function InviteAgentScreen({ navigation }: ScreenProps<'InviteAgent'>): R
         <Controller
           control={form.control}
           name="role"
-          render={({ field }) => <RolePicker selectedRole={field.value} onSelect={field.onChange} />}
+          render={({ field }) => (
+            <RolePicker selectedRole={field.value} onSelect={field.onChange} />
+          )}
         />
         <ErrorBanner error={error} onRetry={submit} />
         <Button

@@ -19,7 +19,12 @@ export function AccountGroup(): ReactElement {
 
   return (
     <ListGroup title={t('settings.account')}>
-      <ListRow icon={LogOut} title={t('common.signOut.action')} subtitle={email} onPress={signOut} />
+      <ListRow
+        icon={LogOut}
+        title={t('common.signOut.action')}
+        subtitle={email}
+        onPress={signOut}
+      />
       <ListRow
         icon={Trash}
         title={t('account.delete.title')}

@@ -1,10 +1,9 @@
 import { i18n } from '@/lib/i18n';
 import type { Session } from '@/services/session/watchSession';
 import { closeConfirmation } from '@/stores/confirmationStore';
-import { resetInbox } from '@/stores/inboxStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
-/** Publishes `session`, switches to the agent's language and drops the previous workspace's UI state. */
+/** Publishes `session`, switches to the agent's language and closes a former member's dialog. */
 export function applySession(session: Session): void {
   const previousStatus = useSessionStore.getState().session.status;
   if (session.status === 'member' && session.agent.locale !== i18n.language) {
@@ -12,7 +11,6 @@ export function applySession(session: Session): void {
   }
   useSessionStore.setState({ session });
   if (previousStatus === 'member' && session.status !== 'member') {
-    resetInbox();
     closeConfirmation();
   }
 }

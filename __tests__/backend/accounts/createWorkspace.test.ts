@@ -89,7 +89,7 @@ it.each([
 ])('refuses %j', async (changes) => {
   const user = await createTestUser();
 
-  await expect(callFunction(createWorkspace, user, { ...REQUEST, ...changes })).rejects.toMatchObject(
-    buildRefusal('invalid_request'),
-  );
+  await expect(
+    callFunction(createWorkspace, user, { ...REQUEST, ...changes }),
+  ).rejects.toMatchObject(buildRefusal('invalid_request'));
 });

@@ -51,9 +51,9 @@ it('deletes an account without a workspace', async () => {
 it('refuses a user who has not signed in recently', async () => {
   const user = await createTestUser();
 
-  await expect(requestDeletion(user, { signedInAt: subHours(Date.now(), 1) })).rejects.toMatchObject(
-    buildRefusal('reauthentication_required'),
-  );
+  await expect(
+    requestDeletion(user, { signedInAt: subHours(Date.now(), 1) }),
+  ).rejects.toMatchObject(buildRefusal('reauthentication_required'));
   expect(await hasAccount(user)).toBe(true);
 });
 

@@ -30,7 +30,9 @@ function submitCode(user, code: string) {
 }
 
 function backdateExpiry(invite, dayCount: number) {
-  return getInvites().doc(invite.id).update({ expiresAt: subDays(Date.now(), dayCount).getTime() });
+  return getInvites()
+    .doc(invite.id)
+    .update({ expiresAt: subDays(Date.now(), dayCount).getTime() });
 }
 
 describe('inviting', () => {
@@ -47,7 +49,9 @@ describe('inviting', () => {
     const secondInvite = await inviteAddress(' Lena@Example.TEST ', 'admin');
 
     expect(secondInvite.code).not.toBe(firstInvite.code);
-    expect(await listInvites(workspace)).toMatchObject([{ email: 'lena@example.test', role: 'admin' }]);
+    expect(await listInvites(workspace)).toMatchObject([
+      { email: 'lena@example.test', role: 'admin' },
+    ]);
   });
 
   it("refuses a member's address", async () => {
@@ -114,7 +118,9 @@ describe('resending and revoking', () => {
     const { user, code, invite } = await createInvitedUser(workspace, 'admin');
     await backdateExpiry(invite, 1);
 
-    const renewedInvite = await callFunction(resendInvite, workspace.admin, { inviteId: invite.id });
+    const renewedInvite = await callFunction(resendInvite, workspace.admin, {
+      inviteId: invite.id,
+    });
 
     await expect(submitCode(user, code)).rejects.toMatchObject(buildRefusal('invite_unknown'));
     await submitCode(user, renewedInvite.code);

@@ -15,6 +15,9 @@ it.each([
   expect(parseInviteCode(input)).toBe(CODE);
 });
 
-it.each(['', '7K20-9QX1', `${CODE}A`, '7K20-9QX1-4TB!', 'tresen://join/'])('refuses %j', (input) => {
-  expect(parseInviteCode(input)).toBeNull();
-});
+it.each(['', '7K20-9QX1', `${CODE}A`, '7K20-9QX1-4TB!', 'tresen://join/'])(
+  'refuses %j',
+  (input) => {
+    expect(parseInviteCode(input)).toBeNull();
+  },
+);

@@ -120,7 +120,10 @@ it.each([
 ])('shows another workspace nothing of the first after %s', async (_description, endSession) => {
   const { services, watcher } = await startMemberSession();
   const { uid: id, email } = OTHER_USER;
-  services.documents.put(getAgentPath(id), buildAgent({ id, email, workspaceId: OTHER_WORKSPACE.id }));
+  services.documents.put(
+    getAgentPath(id),
+    buildAgent({ id, email, workspaceId: OTHER_WORKSPACE.id }),
+  );
   await endSession(services);
   await watcher.waitForSession({ status: 'signed_out' });
   watcher.sessions.length = 0;
@@ -128,7 +131,9 @@ it.each([
   services.auth.setUser(OTHER_USER);
 
   await watcher.waitForSession({ status: 'member', workspace: OTHER_WORKSPACE });
-  expect(JSON.stringify([watcher.sessions, await listCachedRows(services)])).not.toContain(WORKSPACE_ID);
+  expect(JSON.stringify([watcher.sessions, await listCachedRows(services)])).not.toContain(
+    WORKSPACE_ID,
+  );
 });
 
 it('clears the cache when the same account has joined another workspace', async () => {
