@@ -2,9 +2,10 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { clearInitialURL } from 'expo-linking';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { useColors } from '@/hooks/useColors';
+import { MemberContext } from '@/providers/MemberContext';
 import { setPendingRoute, usePendingRouteStore } from '@/stores/pendingRouteStore';
 
 import { createLinking } from './linking';
@@ -34,7 +35,8 @@ export function NavigationRoot({
 }: NavigationRootProps): ReactElement {
   const { surface } = useColors();
   const [initialState] = useState(() => getPendingState(homeRouteName));
-  const linking = useMemo(() => createLinking(homeRouteName), [homeRouteName]);
+  const isAdmin = use(MemberContext)?.agent.role === 'admin';
+  const linking = useMemo(() => createLinking(homeRouteName, isAdmin), [homeRouteName, isAdmin]);
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: surface } }),
     [surface],

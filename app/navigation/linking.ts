@@ -5,11 +5,13 @@ import { APP_LINK_PREFIX } from '@/domain/rules/inviteCodes';
 
 import type { StackParamList } from './stack';
 
-/**
- * A link to a screen that the current navigator lacks, such as an admin screen for an agent, is
- * ignored. A handled link is cleared, so that the next stage's navigator does not open it again.
- */
-export function createLinking(homeRouteName: keyof StackParamList): LinkingOptions<StackParamList> {
+const ADMIN_PATHS = { ChannelSetup: 'channels', Team: 'team', Templates: 'templates' };
+
+/** A handled link is cleared, so that the navigator of the session's next stage does not open it again. */
+export function createLinking(
+  homeRouteName: keyof StackParamList,
+  isAdmin: boolean,
+): LinkingOptions<StackParamList> {
   return {
     prefixes: [APP_LINK_PREFIX],
     config: {
@@ -19,9 +21,7 @@ export function createLinking(homeRouteName: keyof StackParamList): LinkingOptio
           screens: { Inbox: 'inbox', Contacts: 'contacts', Calls: 'calls', Settings: 'settings' },
         },
         Join: 'join/:code?',
-        ChannelSetup: 'channels',
-        Team: 'team',
-        Templates: 'templates',
+        ...(isAdmin && ADMIN_PATHS),
       },
     },
     getInitialURL: getLinkingURL,
