@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Channel } from '@/domain/models/channel';
+import { formatAddress } from '@/domain/rules/addresses';
+
+import { WebhookGuide } from './WebhookGuide';
+import { WebhookValues } from './WebhookValues';
+import { DisconnectChannelButton } from '../channels/DisconnectChannelButton';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { OfflineNotice } from '../ui/OfflineNotice';
+import { Text } from '../ui/Text';
+
+/** A channel whose credentials have passed the test: `pending` or `connected`. */
+export function ConnectionDetails({ channel }: { channel: Channel }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <OfflineNotice />
+      {channel.state === 'pending' ? (
+        <WebhookGuide />
+      ) : (
+        <View className="gap-2">
+          <WebhookValues />
+          <Text variant="caption" color="muted" className="px-0.5">
+            {t('whatsappSetup.webhook.subscribeReminder')}
+          </Text>
+        </View>
+      )}
+      <ListGroup>
+        <ListRow
+          hasChevron
+          icon={KeyRound}
+          title={t('whatsappSetup.credentials')}
+          subtitle={t('whatsappSetup.credentialsHint', { number: formatAddress(channel.address) })}
+          onPress={() => navigation.navigate('WhatsappCredentials')}
+        />
+        <ListRow
+          hasChevron
+          icon={LayoutTemplate}
+          title={t('templates.title')}
+          subtitle={t('whatsappSetup.templatesHint')}
+          onPress={() => navigation.navigate('Templates')}
+        />
+      </ListGroup>
+      <DisconnectChannelButton channelType="whatsapp" />
+    </>
+  );
+}

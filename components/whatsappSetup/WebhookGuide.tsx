@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MetaDashboardButton } from './MetaDashboardButton';
+import { WebhookValues } from './WebhookValues';
+import { Text } from '../ui/Text';
+
+function Instruction({ position, text }: { position: number; text: string }): ReactElement {
+  return (
+    <View className="flex-row items-start gap-3 pt-1">
+      <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-accent-tint">
+        <Text variant="label" color="accent">
+          {position}
+        </Text>
+      </View>
+      <Text className="flex-1 pt-0.5">{text}</Text>
+    </View>
+  );
+}
+
+export function WebhookGuide(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <Instruction position={1} text={t('whatsappSetup.webhook.openStep')} />
+      <MetaDashboardButton />
+      <Instruction position={2} text={t('whatsappSetup.webhook.pasteStep')} />
+      <WebhookValues />
+      <Instruction position={3} text={t('whatsappSetup.webhook.subscribeStep')} />
+    </>
+  );
+}
