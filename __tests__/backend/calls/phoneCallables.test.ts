@@ -65,7 +65,7 @@ describe('connectPhone', () => {
   it('returns to pending when the operator releases the number', async () => {
     const workspace = await createPhoneWorkspace();
 
-    await releaseNumber(workspace.id, workspace.shopNumber);
+    await releaseNumber(workspace.shopNumber);
 
     expect(await listDocuments(getChannels(workspace.id))).toMatchObject([{ state: 'pending' }]);
   });

@@ -69,10 +69,11 @@ export function assignNumber(workspaceId: string, number: string): Promise<boole
   });
 }
 
-export function releaseNumber(workspaceId: string, number: string): Promise<void> {
+export function releaseNumber(number: string): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
-    if ((await findAssignedWorkspaceId(number, transaction)) !== workspaceId) {
-      throw new Error(`${number} is not assigned to workspace ${workspaceId}.`);
+    const workspaceId = await findAssignedWorkspaceId(number, transaction);
+    if (workspaceId === null) {
+      throw new Error(`${number} is not assigned to a workspace`);
     }
     await updateChannelState(transaction, workspaceId, number, 'pending');
     transaction.delete(getAssignmentReference(number));
