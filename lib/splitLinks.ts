@@ -1,8 +1,9 @@
-import { registerCustomProtocol, tokenize } from 'linkifyjs';
+import { tokenize } from 'linkifyjs';
 
-const ALLOWED_SCHEME_PATTERN = /^(https?|mailto|tel):/i;
+const ALLOWED_SCHEME_PATTERN = /^(https?|mailto):/i;
 
-registerCustomProtocol('tel', true);
+// linkifyjs finds no phone links. The group makes `split` return them at the odd indexes.
+const PHONE_LINK_PATTERN = /\b(tel:\+?[\d-]*\d)/;
 
 export interface TextSegment {
   text: string;
@@ -10,7 +11,7 @@ export interface TextSegment {
   url: string | null;
 }
 
-export function splitLinks(text: string): TextSegment[] {
+function splitWebAndEmailLinks(text: string): TextSegment[] {
   const segments: TextSegment[] = [];
   for (const token of tokenize(text)) {
     const url = token.isLink ? token.toHref('https') : '';
@@ -24,4 +25,12 @@ export function splitLinks(text: string): TextSegment[] {
     }
   }
   return segments;
+}
+
+export function splitLinks(text: string): TextSegment[] {
+  return text
+    .split(PHONE_LINK_PATTERN)
+    .flatMap((part, index) =>
+      index % 2 === 1 ? { text: part, url: part } : splitWebAndEmailLinks(part),
+    );
 }

@@ -29,7 +29,8 @@ export interface Cache {
 }
 
 async function prepareDatabase(database: Database): Promise<Database> {
-  await database.execAsync('PRAGMA journal_mode = WAL');
+  // No other connection opens the file, so SQLite need not lock it for each statement.
+  await database.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL');
   await migrateDatabase(database);
   await runTransaction(database, () => discardPendingChanges(database));
   return database;

@@ -1,5 +1,3 @@
-import pLimit from 'p-limit';
-
 import { listTimelineConversationIds } from '@/domain/models/conversation';
 
 import { runOnCacheChange } from './runOnCacheChange';
@@ -9,9 +7,11 @@ import { refreshDocuments, refreshStream } from './syncStream';
 import { markPrefetched, readPrefetchCandidates, type PrefetchCandidate } from '../cache/prefetch';
 
 const PREFETCHED_CONVERSATION_COUNT = 30;
-const PREFETCH_CONCURRENCY = 3;
 
 async function prefetchTimeline(context: SyncContext, candidate: PrefetchCandidate): Promise<void> {
+  if (context.signal.aborted) {
+    return;
+  }
   const { conversation } = candidate;
   const streams = createTimelineStreams(
     conversation.workspaceId,
@@ -36,10 +36,10 @@ async function prefetchChangedConversations(
     .map((candidate) => candidate.conversation.contactId);
   await refreshDocuments(context, createContactStream(workspaceId), missingContactIds);
 
-  const limitConcurrency = pLimit(PREFETCH_CONCURRENCY);
-  await Promise.all(
-    candidates.map((candidate) => limitConcurrency(prefetchTimeline, context, candidate)),
-  );
+  // One at a time, which leaves the connection and the database free for what the agent opens.
+  for (const candidate of candidates) {
+    await prefetchTimeline(context, candidate);
+  }
 }
 
 /** Keeps the first open conversations readable offline, before anyone opens them. */

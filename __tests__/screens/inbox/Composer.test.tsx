@@ -1,0 +1,201 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildTemplate } from '@/dev/seed/builders';
+import { getEntriesPath } from '@/domain/paths';
+
+import { putMessage } from '../../support/fakes/testConversations';
+import { createTestShop, WORKSPACE_ID } from '../../support/fakes/testShop';
+import { EMAIL_RECIPIENT, WHATSAPP_RECIPIENT } from '../../support/records';
+import { openTestConversation } from '../../support/screens/conversation';
+import { fillField, pressButton, pressElement, renderApp } from '../../support/screens/renderApp';
+
+const WINDOW_MS = 24 * 3_600_000;
+const ENDED_WINDOW = { messages: [{ createdAt: 1000 }] };
+
+function createShopWithTemplate(fields = {}) {
+  const shop = createTestShop();
+  shop.putDocument(
+    'templates',
+    buildTemplate({ id: 'follow-up', workspaceId: WORKSPACE_ID, ...fields }),
+  );
+  return shop;
+}
+
+async function sendReply(text: string) {
+  await fillField('Reply', text);
+  await pressButton('Send');
+}
+
+describe('replies', () => {
+  it('answers an e-mail by e-mail, under its subject', async () => {
+    const { listSends } = await openTestConversation({
+      messages: [{ channel: 'email', subject: 'AW: Order 7' }],
+    });
+
+    await sendReply('On its way');
+
+    expect(listSends()).toMatchObject([
+      { recipient: EMAIL_RECIPIENT, subject: 'Re: Order 7', body: 'On its way' },
+    ]);
+  });
+
+  it('requires a subject on a new e-mail thread', async () => {
+    await openTestConversation();
+    await pressButton('Reply channel: WhatsApp');
+    await pressElement('radio', /E-mail/);
+
+    await fillField('Reply', 'Hello');
+
+    expect(screen.getByText('An e-mail needs a subject')).toBeVisible();
+  });
+
+  it('disables Send and counts the characters past the limit', async () => {
+    await openTestConversation();
+
+    await fillField('Reply', 'a'.repeat(4097));
+
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+    expect(screen.getByText('4,097 / 4,096')).toBeVisible();
+  });
+
+  it('sends one message for two quick taps', async () => {
+    const { listSends } = await openTestConversation();
+    await fillField('Reply', 'Once');
+    const sendButton = screen.getByRole('button', { name: 'Send' });
+
+    await act(async () => {
+      fireEvent.press(sendButton);
+      fireEvent.press(sendButton);
+    });
+
+    await screen.findByText(/· Sent$/);
+    expect(listSends()).toHaveLength(1);
+  });
+
+  it('returns a cancelled reply to the composer', async () => {
+    const { services } = await openTestConversation();
+    await act(async () => services.connectivity.setOnline(false));
+    await sendReply('Too hasty');
+
+    await pressButton('Cancel sending');
+
+    await waitFor(() => expect(screen.queryByText('Queued')).toBeNull());
+    expect(screen.getByLabelText('Reply')).toHaveDisplayValue('Too hasty');
+  });
+
+  it('saves a note without sending it to the customer', async () => {
+    const { services, listSends } = await openTestConversation();
+    await pressElement('switch', 'Note');
+
+    await fillField('Internal note', 'Reserved a pair');
+    await pressButton('Save note');
+
+    expect(
+      services.documents.list({ path: getEntriesPath(WORKSPACE_ID, 'mara_1', 'notes') }),
+    ).toMatchObject([{ data: { body: 'Reserved a pair' } }]);
+    expect(listSends()).toEqual([]);
+  });
+
+  it.each([
+    ['admin', 'Open Channel Setup'],
+    ['agent', /Ask an admin/],
+  ] as const)(
+    'blocks a channel in error and tells an %s what to do',
+    async (role, expectedText) => {
+      const shop = createTestShop({ agent: { role } });
+      shop.patchDocument('channels/whatsapp', { state: 'error' });
+
+      await openTestConversation({}, shop);
+
+      expect(await screen.findByText(expectedText)).toBeVisible();
+      expect(screen.queryByLabelText('Reply')).toBeNull();
+    },
+  );
+});
+
+describe('drafts', () => {
+  it('keeps the reply and the note apart across a restart', async () => {
+    const { services } = await openTestConversation();
+    await fillField('Reply', 'Half a reply');
+    await pressElement('switch', 'Note');
+    await fillField('Internal note', 'Half a note');
+    screen.unmount();
+
+    renderApp(services);
+    await pressButton(/^Mara Keller/);
+
+    expect(await screen.findByLabelText('Reply')).toHaveDisplayValue('Half a reply');
+    await pressElement('switch', 'Note');
+    expect(screen.getByLabelText('Internal note')).toHaveDisplayValue('Half a note');
+  });
+
+  it('keeps its channel when the customer writes on another', async () => {
+    const shop = await openTestConversation();
+    await fillField('Reply', 'For WhatsApp');
+    await act(async () => putMessage(shop, { channel: 'email', subject: 'Another thing' }));
+    await screen.findByText('Another thing');
+
+    await pressButton('Send');
+
+    expect(shop.listSends()).toMatchObject([{ recipient: WHATSAPP_RECIPIENT }]);
+  });
+
+  it('is kept when the composer locks at the end of the window', async () => {
+    const shop = await openTestConversation();
+    await fillField('Reply', 'Too slow');
+    const lastInboundWhatsappAt = { [WHATSAPP_RECIPIENT.address]: Date.now() - WINDOW_MS + 200 };
+
+    await act(async () => shop.patchDocument('conversations/mara_1', { lastInboundWhatsappAt }));
+
+    expect(
+      await screen.findByText(/allows only approved templates.*Your draft is kept/),
+    ).toBeVisible();
+  });
+});
+
+describe('templates', () => {
+  it('inserts a template found with a slash, with the first name filled in', async () => {
+    await openTestConversation({}, createShopWithTemplate());
+
+    await fillField('Reply', '/follow');
+    await pressButton(/Follow-up/);
+
+    expect(screen.getByLabelText('Reply')).toHaveDisplayValue(/^Hi Mara, we have an answer/);
+  });
+
+  it('waits for every placeholder before it sends an approved template', async () => {
+    const shop = createShopWithTemplate({
+      body: 'Hi {{first_name}}, order {{order_number}} has shipped.',
+    });
+    const { listSends } = await openTestConversation(ENDED_WINDOW, shop);
+    await pressButton('Choose a template');
+    await pressButton(/Follow-up/);
+    expect(screen.getByRole('button', { name: 'Send template' })).toBeDisabled();
+
+    await fillField('Order number', '10517');
+    await pressButton('Send template');
+
+    expect(listSends()).toMatchObject([
+      { template: { id: 'follow-up', parameters: { first_name: 'Mara', order_number: '10517' } } },
+    ]);
+  });
+
+  it('says so when no template is approved', async () => {
+    await openTestConversation(ENDED_WINDOW, createShopWithTemplate({ approval: 'pending' }));
+
+    expect(await screen.findByText(/no approved template yet/)).toBeVisible();
+  });
+
+  it('marks a template with header parameters as unsupported', async () => {
+    await openTestConversation(
+      ENDED_WINDOW,
+      createShopWithTemplate({ hasUnsupportedParameters: true }),
+    );
+
+    await pressButton('Choose a template');
+
+    expect(
+      await screen.findByRole('button', { name: /Cannot be sent from Tresen/ }),
+    ).toBeDisabled();
+  });
+});
