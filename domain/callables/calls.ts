@@ -53,7 +53,7 @@ export const logCallContract = {
     durationSec: z.int().min(0).max(MAX_CALL_DURATION_SEC),
     summary: callSummaryField,
   }),
-  responseSchema: z.object({ conversationId: idSchema }),
+  responseSchema: emptySchema,
 } satisfies CallableContract;
 
 export type LogCallRequest = z.infer<typeof logCallContract.requestSchema>;

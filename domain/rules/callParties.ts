@@ -15,7 +15,7 @@ export function orderCallParties(
 
 /** The E.164 form of a number that the phone network reports, or null for a withheld one. */
 export function parseCallerId(callerId: string, defaultCountry: CountryCode): string | null {
-  if (!/^\+?\d{3,20}$/.test(callerId)) {
+  if (!/^(\+|0{0,2})[1-9]\d{2,19}$/.test(callerId)) {
     return null;
   }
   return callerId.startsWith('0')

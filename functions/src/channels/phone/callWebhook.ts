@@ -7,12 +7,11 @@ import { ZodError } from 'zod';
 import { CALL_EVENT_SECRET } from './parameters';
 import { recordCallEvent } from './recordCallEvent';
 import { isCallEventSignatureValid } from './signatures';
-
-const MAX_BODY_BYTES = 4 * 1024 * 1024;
+import { MAX_WEBHOOK_BYTES } from '../whatsapp/whatsappWebhook';
 
 /** Returns the HTTP status. Any other than 2xx blocks the gateway's queue until the event is accepted. */
 export async function handleCallWebhook(body: Buffer, signature: string): Promise<number> {
-  if (body.length > MAX_BODY_BYTES) {
+  if (body.length > MAX_WEBHOOK_BYTES) {
     return 413;
   }
   if (!isCallEventSignatureValid(body, signature, CALL_EVENT_SECRET.value())) {

@@ -85,6 +85,6 @@ export const logCall = defineCallable({
     await updateConversation(workspaceId, conversationId, (conversation) =>
       getCallSummaryChanges(conversation, { callLog, previousOutcome: null, occurredAt, storedAt }),
     );
-    return { conversationId };
+    return {};
   },
 });

@@ -1,4 +1,6 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { createHmac } from 'node:crypto';
+
+import { isSameSecret } from '../whatsapp/signatures';
 
 export function signCallEvent(body: string | Buffer, secret: string): string {
   return createHmac('sha256', secret).update(body).digest('base64url');
@@ -10,9 +12,7 @@ export function isCallEventSignatureValid(
   signature: string,
   secret: string,
 ): boolean {
-  const expected = Buffer.from(signCallEvent(body, secret));
-  const received = Buffer.from(signature.replace(/=$/, ''));
-  return received.length === expected.length && timingSafeEqual(received, expected);
+  return isSameSecret(signature.replace(/=$/, ''), signCallEvent(body, secret));
 }
 
 /** The password that Kamailio's auth_ephemeral module expects for `username`. */
