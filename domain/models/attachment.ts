@@ -17,7 +17,10 @@ export const attachmentSchema = z.object({
   thumbnail: z.object({ width: z.number(), height: z.number() }).nullable(),
 });
 
+export const attachmentVariantSchema = z.enum(['original', 'thumbnail']);
+
 export type Attachment = z.infer<typeof attachmentSchema>;
+export type AttachmentVariant = z.infer<typeof attachmentVariantSchema>;
 
 export function getAttachmentKind(mimeType: string): Attachment['kind'] {
   const [mediaType] = mimeType.toLowerCase().split('/');

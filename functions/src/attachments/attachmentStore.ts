@@ -1,4 +1,8 @@
-import { attachmentSchema, type Attachment } from '@/domain/models/attachment';
+import {
+  attachmentSchema,
+  type Attachment,
+  type AttachmentVariant,
+} from '@/domain/models/attachment';
 import { epochMsSchema, idSchema } from '@/domain/models/common';
 import { getWorkspacePath } from '@/domain/paths';
 import type { DocumentReference } from 'firebase-admin/firestore';
@@ -14,7 +18,6 @@ export const attachmentRecordSchema = z.object({
 });
 
 export type AttachmentRecord = z.infer<typeof attachmentRecordSchema>;
-export type AttachmentVariant = 'original' | 'thumbnail';
 
 export interface AttachmentFile {
   id: string;

@@ -3,6 +3,7 @@ import {
   getAttachmentKind,
   MAX_ATTACHMENT_BYTES,
   type Attachment,
+  type AttachmentVariant,
 } from '@/domain/models/attachment';
 import { getWorkspacePath } from '@/domain/paths';
 import type { CollectionReference } from 'firebase-admin/firestore';
@@ -12,15 +13,14 @@ import {
   getAttachmentRecordReference,
   type AttachmentFile,
   type AttachmentStore,
-  type AttachmentVariant,
 } from './attachmentStore';
 import { createThumbnail } from './createThumbnail';
 import { findDocument, getCollection } from '../core/documents';
 import { firestore } from '../core/firebaseAdmin';
 
-/** Firestore allows 1 MiB per document and 10 MiB per commit. */
-export const CHUNK_BYTES = 1_000_000;
-export const CHUNKS_PER_COMMIT = 8;
+/** Firestore allows 1 MiB per document and 10 MiB per commit. Its emulator allows 4 MiB per commit. */
+const CHUNK_BYTES = 1_000_000;
+const CHUNKS_PER_COMMIT = 4;
 
 const chunkSchema = z.object({ index: z.number(), bytes: z.instanceof(Buffer) });
 

@@ -1,1 +1,2 @@
-export {};
+export { downloadAttachment, uploadAttachment } from './transferFunctions';
+export { purgeUnusedUploads } from './unusedUploads';
