@@ -10,6 +10,7 @@ import { App } from '@/app/App';
 import { parseSettings } from '@/lib/settings';
 import { createCoreServices } from '@/services/createCoreServices';
 import { createNativeCallPort } from '@/services/device/calls/createNativeCallPort';
+import { createNativePushPort } from '@/services/device/push/createNativePushPort';
 import type { Services } from '@/services/Services';
 
 // Expo inlines a variable only where the code names it in full.
@@ -21,14 +22,17 @@ const settings = parseSettings({
 
 const firebaseApp = initializeApp({ apiKey: settings.apiKey, projectId: settings.projectId });
 
+const coreServices = createCoreServices({
+  auth: initializeAuth(firebaseApp, { persistence: getReactNativePersistence(AsyncStorage) }),
+  firestore: getFirestore(firebaseApp),
+  functionsUrl: settings.functionsUrl,
+  databaseName: 'tresen.db',
+});
+
 const services: Services = {
-  ...createCoreServices({
-    auth: initializeAuth(firebaseApp, { persistence: getReactNativePersistence(AsyncStorage) }),
-    firestore: getFirestore(firebaseApp),
-    functionsUrl: settings.functionsUrl,
-    databaseName: 'tresen.db',
-  }),
+  ...coreServices,
   calls: createNativeCallPort(),
+  push: createNativePushPort(coreServices.connectivity),
 };
 
 void preventAutoHideAsync();

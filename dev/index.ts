@@ -16,6 +16,7 @@ import { createElement } from 'react';
 import { Platform } from 'react-native';
 
 import { createFakeCallPort } from './fakes/createFakeCallPort';
+import { FakePushPort } from './fakes/FakePushPort';
 import { derivePort, PROJECT_ID, REGION, type PortName } from './settings';
 
 const isBrowser = Platform.OS === 'web';
@@ -51,6 +52,7 @@ const services: Services = {
     databaseName: 'tresen-dev.db',
   }),
   calls: createFakeCallPort(getServerUrl('phone')),
+  push: new FakePushPort(),
 };
 
 registerRootComponent(() => createElement(App, { services }));

@@ -4,6 +4,7 @@ import type { FunctionsApi } from './api/functionsApi';
 import type { Cache } from './cache/cache';
 import type { CallPort } from './device/calls/callPort';
 import type { ConnectivityPort } from './device/connectivity';
+import type { PushPort } from './device/push/pushPort';
 import type { SubscriptionState } from './sync/subscriptionState';
 
 /** Everything outside the app's own code. Each entry point builds one and hands it to `App`. */
@@ -15,4 +16,5 @@ export interface Services {
   subscriptionState: SubscriptionState;
   connectivity: ConnectivityPort;
   calls: CallPort;
+  push: PushPort;
 }

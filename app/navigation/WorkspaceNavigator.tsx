@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CallHost } from '@/components/calls/CallHost';
+import { PushHost } from '@/components/push/PushHost';
 import { useConversationActionsValue } from '@/hooks/conversation/useConversationActionsValue';
 import { useOutboxFlush } from '@/hooks/workspace/useOutboxFlush';
 import { ConversationActionsContext } from '@/providers/ConversationActionsContext';
@@ -33,18 +34,20 @@ export function WorkspaceNavigator(): ReactElement {
       <ConversationActionsContext value={conversationActions}>
         <NavigationRoot>
           <CallHost>
-            <Stack.Navigator screenOptions={STACK_OPTIONS}>
-              <Stack.Screen name="Tabs" component={SplitViewScreen} />
-              <Stack.Screen name="Conversation" component={ConversationScreen} />
-              {renderContactRoutes()}
-              {renderCallRoutes()}
-              {renderSettingsRoutes()}
-              {isAdmin && renderChannelRoutes()}
-              {isAdmin && renderWhatsappSetupRoutes()}
-              {isAdmin && renderPhoneSetupRoutes()}
-              {isAdmin && renderTemplateRoutes()}
-              {isAdmin && renderTeamRoutes()}
-            </Stack.Navigator>
+            <PushHost>
+              <Stack.Navigator screenOptions={STACK_OPTIONS}>
+                <Stack.Screen name="Tabs" component={SplitViewScreen} />
+                <Stack.Screen name="Conversation" component={ConversationScreen} />
+                {renderContactRoutes()}
+                {renderCallRoutes()}
+                {renderSettingsRoutes()}
+                {isAdmin && renderChannelRoutes()}
+                {isAdmin && renderWhatsappSetupRoutes()}
+                {isAdmin && renderPhoneSetupRoutes()}
+                {isAdmin && renderTemplateRoutes()}
+                {isAdmin && renderTeamRoutes()}
+              </Stack.Navigator>
+            </PushHost>
           </CallHost>
         </NavigationRoot>
       </ConversationActionsContext>

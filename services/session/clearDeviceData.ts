@@ -1,7 +1,11 @@
+import { logError } from '@/lib/logError';
+
 import { clearTables, TABLES } from '../cache/cache';
 import type { Services } from '../Services';
 
 /** Removes everything that the device holds of a workspace, unsent messages and drafts included. */
 export async function clearDeviceData(services: Services): Promise<void> {
+  // Not awaited: on Android it is a network request.
+  services.push.unregister().catch((error) => logError('Push unregistration failed', error));
   await clearTables(services.cache, TABLES);
 }

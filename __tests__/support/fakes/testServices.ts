@@ -1,3 +1,4 @@
+import { FakePushPort } from '@/dev/fakes/FakePushPort';
 import { createSubscriptionState } from '@/services/sync/subscriptionState';
 
 import { FakeAuthApi } from './FakeAuthApi';
@@ -19,5 +20,6 @@ export function createTestServices(cache = createTestCache()) {
     functions: new FakeFunctionsApi(connectivity),
     subscriptionState: createSubscriptionState(documents, cache),
     calls: createTestCallPort(),
+    push: new FakePushPort(),
   };
 }

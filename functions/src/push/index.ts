@@ -1,1 +1,2 @@
-export {};
+export { claimDeviceToken, deleteDeviceToken } from './deviceTokens';
+export { pushRingingCall, pushUnreadEntry } from './pushTriggers';

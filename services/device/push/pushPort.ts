@@ -1,0 +1,20 @@
+import type { DeviceToken, PushMessage } from '@/domain/models/push';
+
+type Unsubscribe = () => void;
+
+export interface PushPort {
+  /**
+   * Asks for the permission once per sign-in. It returns the token even after a denial, so that
+   * notifications start as soon as the user allows them in the system settings.
+   */
+  register(): Promise<DeviceToken>;
+  /** Removes the shown notifications and invalidates the token, if necessary after a reconnect. */
+  unregister(): Promise<void>;
+  isPermissionDenied(): Promise<boolean>;
+  onTokenChange(listener: (device: DeviceToken) => void): Unsubscribe;
+  /** `shouldShow` decides about each notification that arrives while the app is in the foreground. */
+  onMessage(shouldShow: (message: PushMessage) => boolean): Unsubscribe;
+  /** Reports each tap once, including the one that started the app. */
+  onTap(listener: (message: PushMessage) => void): Unsubscribe;
+  dismissNotification(conversationId: string): Promise<void>;
+}
