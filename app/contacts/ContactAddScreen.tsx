@@ -1,9 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ContactForm } from '@/components/contacts/ContactForm';
-import { Screen } from '@/components/ui/Screen';
 import { buildContact } from '@/domain/models/contact';
 import { useMember } from '@/hooks/session/useMember';
 import { buildNewContactFormValues } from '@/lib/contactForm';
@@ -11,7 +9,6 @@ import { buildNewContactFormValues } from '@/lib/contactForm';
 import type { ScreenProps } from '../navigation/stack';
 
 export function ContactAddScreen({ navigation, route }: ScreenProps<'ContactAdd'>): ReactElement {
-  const { t } = useTranslation();
   const { searchQuery, nextScreen } = route.params;
   const { workspace } = useMember();
   const [contact] = useState(() =>
@@ -27,13 +24,11 @@ export function ContactAddScreen({ navigation, route }: ScreenProps<'ContactAdd'
   }
 
   return (
-    <Screen title={t('contacts.form.addTitle')}>
-      <ContactForm
-        isNew
-        contact={contact}
-        defaultValues={buildNewContactFormValues(searchQuery, workspace.defaultCountry)}
-        onSaved={openNextScreen}
-      />
-    </Screen>
+    <ContactForm
+      isNew
+      contact={contact}
+      defaultValues={buildNewContactFormValues(searchQuery, workspace.defaultCountry)}
+      onSaved={openNextScreen}
+    />
   );
 }

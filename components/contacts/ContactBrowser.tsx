@@ -4,6 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { parseSearchQuery } from '@/domain/rules/search';
 import { useContactPage } from '@/hooks/contacts/useContactPage';
@@ -87,7 +88,9 @@ export function ContactBrowser({
           <Banner tone="neutral" icon={RefreshCw} message={t('contacts.list.incomplete')} />
         )}
       </View>
-      {renderResults()}
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
+        {renderResults()}
+      </KeyboardAvoidingView>
     </View>
   );
 }

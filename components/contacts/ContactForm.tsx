@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building';
+import Check from 'lucide-react-native/icons/check';
 import Merge from 'lucide-react-native/icons/merge';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
@@ -17,7 +18,9 @@ import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { ErrorBanner } from '../ui/ErrorBanner';
 import { FormTextField } from '../ui/FormTextField';
+import { IconButton } from '../ui/IconButton';
 import { OfflineNotice } from '../ui/OfflineNotice';
+import { Screen } from '../ui/Screen';
 import { ScrollContent } from '../ui/ScrollContent';
 import type { TextInputProps } from '../ui/TextInput';
 
@@ -54,34 +57,50 @@ export function ContactForm(options: ContactFormOptions): ReactElement {
     </View>
   );
 
+  // The keyboard covers the Save button while one of the upper fields has the focus.
+  const doneButton = (
+    <IconButton
+      variant="solid"
+      icon={Check}
+      label={t('common.done')}
+      disabled={!isOnline || isPending}
+      onPress={submit}
+    />
+  );
+
   return (
-    <ScrollContent>
-      <OfflineNotice />
-      <FormTextField
-        {...NAME_INPUT_PROPS}
-        control={form.control}
-        name="name"
-        label={t('contacts.form.name')}
-        icon={UserRound}
-        onSubmitEditing={() => form.setFocus('identities.0.text')}
-      />
-      <IdentityFields form={form} duplicateActions={duplicateActions} />
-      <FormTextField
-        {...NAME_INPUT_PROPS}
-        control={form.control}
-        name="company"
-        label={t('contacts.form.company')}
-        icon={Building}
-        onSubmitEditing={() => form.setFocus('tags')}
-      />
-      <TagsField form={form} />
-      <ErrorBanner error={error} onRetry={submit} />
-      <Button
-        label={t('common.save')}
-        onPress={submit}
-        isLoading={isPending}
-        disabled={!isOnline}
-      />
+    <Screen
+      title={t(options.isNew ? 'contacts.form.addTitle' : 'contacts.form.editTitle')}
+      action={doneButton}
+    >
+      <ScrollContent>
+        <OfflineNotice />
+        <FormTextField
+          {...NAME_INPUT_PROPS}
+          control={form.control}
+          name="name"
+          label={t('contacts.form.name')}
+          icon={UserRound}
+          onSubmitEditing={() => form.setFocus('identities.0.text')}
+        />
+        <IdentityFields form={form} duplicateActions={duplicateActions} />
+        <FormTextField
+          {...NAME_INPUT_PROPS}
+          control={form.control}
+          name="company"
+          label={t('contacts.form.company')}
+          icon={Building}
+          onSubmitEditing={() => form.setFocus('tags')}
+        />
+        <TagsField form={form} />
+        <ErrorBanner error={error} onRetry={submit} />
+        <Button
+          label={t('common.save')}
+          onPress={submit}
+          isLoading={isPending}
+          disabled={!isOnline}
+        />
+      </ScrollContent>
       {duplicate && (
         <ContactSheet
           title={t('contacts.merge.previewTitle')}
@@ -98,6 +117,6 @@ export function ContactForm(options: ContactFormOptions): ReactElement {
           )}
         </ContactSheet>
       )}
-    </ScrollContent>
+    </Screen>
   );
 }

@@ -1,49 +1,18 @@
-import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { getErrorCode } from '@/domain/errors';
 import type { Contact } from '@/domain/models/contact';
 import { useLoadedContact } from '@/hooks/contacts/useLoadedContact';
 
-import { EmptyState } from '../ui/EmptyState';
-import { LoadError } from '../ui/LoadError';
-import { Skeleton } from '../ui/Skeleton';
+import { ContactFallback } from './ContactFallback';
 
 interface ContactLoaderProps {
   contactId: string;
   children: (contact: Contact) => ReactElement;
 }
 
-/** Renders `children` with the live contact, or the loading, error or deleted state in their place. */
+/** Renders `children` once the contact is cached, and for as long as it is not deleted. */
 export function ContactLoader({ contactId, children }: ContactLoaderProps): ReactElement {
-  const { t } = useTranslation();
-  const { contact, error, retry } = useLoadedContact(contactId);
-
-  if (contact?.deletedAt === null) {
-    return children(contact);
-  }
-  if (contact !== null || getErrorCode(error) === 'not_found') {
-    return (
-      <EmptyState
-        icon={UserRoundX}
-        tone="neutral"
-        title={t('contacts.deleted.title')}
-        message={t('contacts.deleted.message')}
-      />
-    );
-  }
-  if (error !== null) {
-    return <LoadError error={error} onRetry={retry} />;
-  }
-  return (
-    <Skeleton>
-      <View className="w-full max-w-readable gap-4 self-center px-4">
-        <View className="h-[100px] rounded-card bg-border" />
-        <View className="h-3.5 w-1/4 rounded-full bg-border" />
-        <View className="h-44 rounded-card bg-border" />
-      </View>
-    </Skeleton>
-  );
+  const loadedContact = useLoadedContact(contactId);
+  const { contact } = loadedContact;
+  return contact?.deletedAt === null ? children(contact) : <ContactFallback {...loadedContact} />;
 }

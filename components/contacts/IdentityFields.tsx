@@ -23,12 +23,23 @@ export function IdentityFields({ form, duplicateActions }: IdentityFieldsProps):
     fields: rows,
     append,
     remove,
+    update,
   } = useFieldArray({ control: form.control, name: 'identities' });
 
   function formatLabel(channel: ChannelType, rowIndex: number): string {
     const label = t(`contacts.form.address.${channel}`);
     const earlierRows = rows.slice(0, rowIndex).filter((row) => row.channel === channel);
     return earlierRows.length === 0 ? label : `${label} ${earlierRows.length + 1}`;
+  }
+
+  /** The last row of a channel is emptied and stays. */
+  function removeRow(channel: ChannelType, rowIndex: number): void {
+    if (rows.filter((row) => row.channel === channel).length > 1) {
+      remove(rowIndex);
+    } else {
+      update(rowIndex, buildIdentityRow(channel));
+      form.clearErrors(`identities.${rowIndex}`);
+    }
   }
 
   function focusNextField(rowIndex: number): void {
@@ -45,7 +56,7 @@ export function IdentityFields({ form, duplicateActions }: IdentityFieldsProps):
           rowIndex={rowIndex}
           label={formatLabel(row.channel, rowIndex)}
           duplicateActions={duplicateActions}
-          onRemove={() => remove(rowIndex)}
+          onRemove={() => removeRow(row.channel, rowIndex)}
           onSubmitEditing={() => focusNextField(rowIndex)}
         />
       ))}

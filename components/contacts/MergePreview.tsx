@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Contact } from '@/domain/models/contact';
 import { getIdentityKey } from '@/domain/rules/contactEdit';
 import { combineContacts, hasConflictingDetails } from '@/domain/rules/contactMerge';
+import { sortIdentities } from '@/domain/rules/contactOrder';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatContactName } from '@/lib/formatNames';
 
@@ -40,18 +41,11 @@ export function MergePreview({
   return (
     <>
       <ContactPanel contact={result} />
-      {result.identities.length > 0 && (
-        <ListGroup>
-          {result.identities.map((identity) => (
-            <IdentityRow key={getIdentityKey(identity)} identity={identity} />
-          ))}
-        </ListGroup>
-      )}
       {hasConflictingDetails(contact, otherContact) && (
         <ListGroup title={t('contacts.merge.keepDetails')}>
-          {[contact, otherContact].map((option) => (
+          {[contact, otherContact].map((option, index) => (
             <ListRow
-              key={option.id}
+              key={index}
               leading={<ContactAvatar contact={option} size={36} />}
               title={formatContactName(option)}
               subtitle={option.company ?? undefined}
@@ -59,6 +53,13 @@ export function MergePreview({
               disabled={isPending}
               onPress={() => setSurvivorId(option.id)}
             />
+          ))}
+        </ListGroup>
+      )}
+      {result.identities.length > 0 && (
+        <ListGroup>
+          {sortIdentities(result.identities).map((identity) => (
+            <IdentityRow key={getIdentityKey(identity)} identity={identity} />
           ))}
         </ListGroup>
       )}

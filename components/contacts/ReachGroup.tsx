@@ -7,6 +7,7 @@ import type { Contact, ContactIdentity } from '@/domain/models/contact';
 import { isProviderUserId } from '@/domain/rules/addresses';
 import { getIdentityKey } from '@/domain/rules/contactEdit';
 import { getContactFirstName } from '@/domain/rules/contactNames';
+import { sortIdentities } from '@/domain/rules/contactOrder';
 import { useCopyText } from '@/hooks/useCopyText';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatIdentityAddress } from '@/lib/formatNames';
@@ -58,7 +59,7 @@ export function ReachGroup({ contact, onSelect, onAddIdentity }: ReachGroupProps
     <ListGroup
       title={name === null ? t('contacts.reach.title') : t('contacts.reach.named', { name })}
     >
-      {contact.identities.map(renderRow)}
+      {sortIdentities(contact.identities).map(renderRow)}
       {contact.identities.length === 0 && (
         <ListRow
           icon={Plus}

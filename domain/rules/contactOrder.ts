@@ -1,7 +1,8 @@
 import { isProviderUserId } from './addresses';
 import { getContactListName } from './contactNames';
 import { foldText } from './search';
-import type { Contact } from '../models/contact';
+import { channelTypeSchema } from '../models/common';
+import type { Contact, ContactIdentity } from '../models/contact';
 
 /** Holds numbers, nameless contacts and scripts without an alphabet. It comes last. */
 const OTHER_SECTION = '#';
@@ -23,4 +24,11 @@ export function getContactSection(contact: Contact): string {
 export function getContactSortKey(contact: Contact): string {
   const sortName = getSortName(contact);
   return `${getSection(sortName) === OTHER_SECTION ? 1 : 0}${sortName}`;
+}
+
+/** WhatsApp, e-mail, phone. */
+export function sortIdentities(identities: ContactIdentity[]): ContactIdentity[] {
+  return channelTypeSchema.options.flatMap((channel) =>
+    identities.filter((identity) => identity.channel === channel),
+  );
 }

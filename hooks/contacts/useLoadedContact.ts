@@ -8,7 +8,7 @@ import { useContact } from './useContact';
 import { useMember } from '../session/useMember';
 import { useSyncTask } from '../useSyncTask';
 
-interface LoadedContact {
+export interface LoadedContact {
   contact: Contact | null;
   /** Why `contact` is null; null while it is still loading. */
   error: unknown;

@@ -105,6 +105,15 @@ it.each(['whatsapp', 'phone'])("refuses another contact's number as %s", async (
   expect(await findOwnerId(workspace, CUSTOMER_EMAIL)).toBeNull();
 });
 
+it('names an owner without an edited name by its profile name', async () => {
+  const workspace = await createTestWorkspace();
+  await routeMessage(workspace, { profileName: 'Mara' });
+
+  await expect(createContact(workspace, { identities: [WHATSAPP] })).rejects.toMatchObject(
+    buildRefusal('identity_taken', { name: 'Mara' }),
+  );
+});
+
 it('gives an address to one of eight concurrent saves and names it to the others', async () => {
   const workspace = await createTestWorkspace();
 

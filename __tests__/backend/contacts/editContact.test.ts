@@ -12,9 +12,9 @@ import {
 import { routeMessage } from '../../support/backend/inbound';
 import { getConversation } from '../../support/backend/records';
 import { createTestWorkspace } from '../../support/backend/workspaces';
+import { USER_ID } from '../../support/contacts';
 import { CUSTOMER_EMAIL, CUSTOMER_NUMBER } from '../../support/customers';
 
-const USER_ID = 'DE.13491208655302741918';
 const WHATSAPP = { channel: 'whatsapp', address: CUSTOMER_NUMBER };
 const OTHER_WHATSAPP = { channel: 'whatsapp', address: '+4915100000002' };
 const PHONE = { channel: 'phone', address: CUSTOMER_NUMBER };

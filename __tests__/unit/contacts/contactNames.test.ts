@@ -6,9 +6,8 @@ import {
   parseFirstName,
 } from '@/domain/rules/contactNames';
 
+import { USER_ID } from '../../support/contacts';
 import { CUSTOMER_EMAIL, CUSTOMER_NUMBER } from '../../support/customers';
-
-const USER_ID = 'DE.13491208655302741918';
 
 it.each([
   'Mara',

@@ -15,6 +15,7 @@ import {
 } from '@/domain/rules/addresses';
 import {
   applyContactEdit,
+  getAdoptableProfileName,
   getContactFields,
   getIdentityKey,
   hasNameOrAddress,
@@ -77,7 +78,10 @@ async function assertAddressesUnowned(contact: Contact, addresses: string[]): Pr
   }
   throw new AppError('identity_taken', `An address belongs to contact ${ownerContact.id}`, {
     ...owner,
-    name: getContactDisplayName(ownerContact) ?? formatAddress(owner.address),
+    name:
+      getAdoptableProfileName(ownerContact) ??
+      getContactDisplayName(ownerContact) ??
+      formatAddress(owner.address),
   });
 }
 
