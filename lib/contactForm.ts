@@ -27,26 +27,29 @@ const identityRowSchema = z.object({
 /** `text` is what the agent has typed after the last finished tag. */
 const tagInputSchema = z.object({ tags: z.array(z.string()), text: z.string() });
 
-export type IdentityRow = z.infer<typeof identityRowSchema>;
+export type IdentityRowValues = z.infer<typeof identityRowSchema>;
 export type TagInput = z.infer<typeof tagInputSchema>;
 
 export interface ContactFormValues {
   name: string;
   company: string;
   tags: TagInput;
-  identities: IdentityRow[];
+  identities: IdentityRowValues[];
 }
 
 function getAddressText(address: string): string {
   return isProviderUserId(address) ? '' : formatAddress(address);
 }
 
-export function buildIdentityRow(channel: ChannelType, text = ''): IdentityRow {
+export function buildIdentityRow(channel: ChannelType, text = ''): IdentityRowValues {
   return { channel, text, storedAddress: null };
 }
 
 /** An untouched row is not validated, since its address may come from a provider. */
-export function parseIdentityRow(row: IdentityRow, defaultCountry: CountryCode): string | null {
+export function parseIdentityRow(
+  row: IdentityRowValues,
+  defaultCountry: CountryCode,
+): string | null {
   const { channel, text, storedAddress } = row;
   const isUntouched = storedAddress !== null && text === getAddressText(storedAddress);
   return isUntouched ? storedAddress : parseTypedAddress(channel, text, defaultCountry);

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { formatAddress, isProviderUserId } from '@/domain/rules/addresses';
 import type { ContactFormApi } from '@/hooks/contacts/useContactForm';
 import { useMember } from '@/hooks/session/useMember';
-import { parseIdentityRow, type IdentityRow } from '@/lib/contactForm';
+import { parseIdentityRow, type IdentityRowValues } from '@/lib/contactForm';
 import { getFieldErrorText } from '@/lib/i18n';
 
 import { IconButton } from '../ui/IconButton';
@@ -15,7 +15,7 @@ import { TextField } from '../ui/TextField';
 
 interface IdentityFieldProps {
   form: ContactFormApi;
-  row: IdentityRow;
+  row: IdentityRowValues;
   rowIndex: number;
   label: string;
   /** Shown while the server's refusal of this address stands. */
@@ -38,7 +38,12 @@ export function IdentityField({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
-  } = useController({ control: form.control, name: `identities.${rowIndex}.text` });
+  } = useController({
+    control: form.control,
+    name: `identities.${rowIndex}.text`,
+    // An address also resolves the name's `name_or_address_required` error.
+    rules: { deps: ['name'] },
+  });
   const isDuplicate = error?.type === 'server';
   const isNumberHidden = isProviderUserId(row.storedAddress ?? '');
 

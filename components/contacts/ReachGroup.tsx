@@ -1,7 +1,8 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Contact, ContactIdentity } from '@/domain/models/contact';
 import { isProviderUserId } from '@/domain/rules/addresses';
@@ -13,10 +14,29 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatIdentityAddress } from '@/lib/formatNames';
 
 import { IdentityRow } from './IdentityRow';
+import { Icon } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+/** On a narrower screen, or with large text, the pill would make most addresses wrap. */
+const MIN_WIDTH_FOR_PILL = 360;
+
+function ActionPill({ label }: { label: string }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+
+  if (width / fontScale < MIN_WIDTH_FOR_PILL) {
+    return <Icon icon={ChevronRight} size={18} color="muted" />;
+  }
+  return (
+    <View className="min-h-8 justify-center rounded-full bg-accent-tint px-3">
+      <Text variant="control" color="accent">
+        {label}
+      </Text>
+    </View>
+  );
+}
 
 interface ReachGroupProps {
   contact: Contact;
@@ -33,13 +53,6 @@ export function ReachGroup({ contact, onSelect, onAddIdentity }: ReachGroupProps
 
   function renderRow(identity: ContactIdentity): ReactElement {
     const { channel, address } = identity;
-    const actionPill = (
-      <View className="min-h-8 justify-center rounded-full bg-accent-tint px-3">
-        <Text variant="control" color="accent">
-          {t(`contacts.reach.action.${channel}`)}
-        </Text>
-      </View>
-    );
     return (
       <Touchable
         key={getIdentityKey(identity)}
@@ -50,7 +63,10 @@ export function ReachGroup({ contact, onSelect, onAddIdentity }: ReachGroupProps
         onPress={() => onSelect(identity)}
         onLongPress={isProviderUserId(address) ? undefined : () => copyText(address)}
       >
-        <IdentityRow identity={identity} trailing={actionPill} />
+        <IdentityRow
+          identity={identity}
+          trailing={<ActionPill label={t(`contacts.reach.action.${channel}`)} />}
+        />
       </Touchable>
     );
   }

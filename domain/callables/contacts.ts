@@ -5,7 +5,7 @@ import { channelTypeSchema, idSchema } from '../models/common';
 import { cleanTypedName } from '../rules/contactNames';
 
 export const MAX_CONTACT_NAME_LENGTH = 120;
-export const MAX_TAG_LENGTH = 40;
+const MAX_TAG_LENGTH = 40;
 export const MAX_TAG_COUNT = 50;
 export const MAX_IDENTITY_COUNT = 100;
 
@@ -20,20 +20,20 @@ function createNameField(maxLength: number): z.ZodString {
   return z.string().overwrite(cleanTypedName).max(maxLength, 'too_long');
 }
 
-export const tagField = createNameField(MAX_TAG_LENGTH).min(1, 'required');
-
 /** What an agent can edit. An empty `name` names the contact after its address. */
 export const contactFieldsSchema = z.object({
   name: createNameField(MAX_CONTACT_NAME_LENGTH),
   company: createNameField(MAX_CONTACT_NAME_LENGTH),
-  tags: z.array(tagField).max(MAX_TAG_COUNT, 'too_many_tags'),
+  tags: z
+    .array(createNameField(MAX_TAG_LENGTH).min(1, 'required'))
+    .max(MAX_TAG_COUNT, 'too_many_tags'),
   identities: z
     .array(z.object({ channel: channelTypeSchema, address: z.string() }))
     .max(MAX_IDENTITY_COUNT, 'too_many_identities'),
 });
 
 /** The documents that a call wrote, so that the app can cache them ahead of its listeners. */
-export const changedDocumentsSchema = z.object({
+const changedDocumentsSchema = z.object({
   contactIds: z.array(idSchema),
   conversationIds: z.array(idSchema),
 });

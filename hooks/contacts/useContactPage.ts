@@ -5,7 +5,7 @@ import { readContactPage, type ContactPage } from '@/services/cache/contacts';
 
 import { useCacheQuery } from '../useCacheQuery';
 
-export const CONTACT_PAGE_SIZE = 60;
+const CONTACT_PAGE_SIZE = 60;
 
 interface ContactPageState {
   /** `data.searchQuery` is the query that `data.contacts` answers. It lags behind the typed one. */

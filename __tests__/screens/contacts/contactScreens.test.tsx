@@ -2,6 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { deleteContactContract, mergeContactsContract } from '@/domain/callables/contacts';
 import { AppError } from '@/domain/errors';
+import { buildConversation } from '@/domain/models/conversation';
+import { startNextConversation } from '@/domain/rules/routing';
 
 import { createContactShop, openContactsTab } from './contactShop';
 import {
@@ -77,6 +79,29 @@ describe('detail', () => {
 
     expect(await screen.findByRole('heading', { name: 'Mara Test' })).toBeVisible();
   });
+
+  it.each([
+    ['pending', 'Pending'],
+    ['closed', 'Start the conversation'],
+  ])(
+    'opens the chosen channel when the latest conversation is %s',
+    async (status, expectedText) => {
+      const identities = [WHATSAPP_IDENTITY, EMAIL_IDENTITY];
+      const contact = startNextConversation({ ...MARA, identities });
+      const { id: contactId, conversationId: id, workspaceId } = contact;
+      const shop = await openMara(contact);
+      shop.putDocument(
+        'conversations',
+        buildConversation({ id, workspaceId, contactId, status, createdAt: Date.now() }),
+      );
+      await screen.findByText('Today');
+
+      await pressButton(/^Write an e-mail/);
+
+      expect(await screen.findByRole('button', { name: /^Reply channel: E-mail/ })).toBeVisible();
+      expect(await screen.findByText(expectedText)).toBeVisible();
+    },
+  );
 
   it('disables calls and changes offline, but not messages', async () => {
     const shop = await openMara(MARA);
