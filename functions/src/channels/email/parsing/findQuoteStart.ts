@@ -2,16 +2,19 @@
 const MAX_LINE_LENGTH = 300;
 const MAX_ATTRIBUTION_LINE_COUNT = 3;
 const MAX_HEADER_LINE_COUNT = 10;
+const MAX_SIGNATURE_LINE_COUNT = 12;
 
 const FORWARD_SUBJECT_PATTERN = /^(fwd?|wg|tr|rv|enc|doorst|vb|vs|pd|i) ?:/i;
 const FORWARD_WORD_PATTERN =
   /forwarded|weitergeleitet|transféré|réexpédié|reenviad|inoltrat|doorgestuurd|encaminhad|videresend|vidarebefordr|przekazan|пересла|пересыла|перенаправл|转发|転送/i;
 const SEPARATOR_PATTERN = /^\*?[-_]{3}/;
+const POSTSCRIPT_PATTERN = /^p?p\.? ?s\b/i;
 
-const ATTRIBUTION_START_PATTERN = /^(on|am|le|el|il|op|em|den|dnia|w dniu) .*\d|^\d{1,4}[-./ ]/i;
+const ATTRIBUTION_START_PATTERN =
+  /^((on|am|le|el|il|op|em|den|dnia|w dniu|\S{3}\.) |(?=\d)).{0,40}\b20\d\d\b/i;
 const ATTRIBUTION_DETAIL_PATTERN = /@|\d:\d\d|\b(19|20)\d\d\b|\d[./]\d\d?[./]\d/;
 const ATTRIBUTION_VERB_PATTERN =
-  /wrote|writes|schrieb|écrit|escribió|scritto|schreef|geschr(ev|ieb)en|escreveu|skrev|napisał|kirjoitti|написал|пише|写道|작성|>\s?:$/i;
+  /wrote|writes|schrieb|écrit|escribió|scritto|schreef|geschr(ev|ieb)en|escreveu|skrev|napisał|kirjoitti|написа[лв]|пише|写道|작성|>\s?:$/i;
 
 const FROM_FIELD_PATTERN = /^\*?(from|von|de|da|van|från|fra|od|от) ?:/i;
 const OTHER_FIELD_PATTERNS = [
@@ -68,10 +71,21 @@ function countAttributionLines(lines: Line[]): number {
     (candidate) =>
       isAttribution(candidate) && !candidate.slice(1).some((line) => line.startsParagraph),
   );
-  const complete = candidates.find(([first]) =>
-    ATTRIBUTION_START_PATTERN.test(first?.content ?? ''),
+  const [attribution = []] = [ATTRIBUTION_START_PATTERN, ATTRIBUTION_VERB_PATTERN].flatMap(
+    (pattern) => candidates.filter(([firstLine]) => pattern.test(firstLine?.content ?? '')),
   );
-  return (complete ?? candidates.find((candidate) => candidate.length === 1))?.length ?? 0;
+  return attribution.length;
+}
+
+/** Gmail and others put the signature below the quote. One with a postscript counts as new text. */
+function removeSignature(lines: Line[]): Line[] {
+  const tailIndex = lines.findLastIndex((line) => line.isQuoted) + 1;
+  const tail = lines.slice(tailIndex);
+  const isSignature =
+    tail[0]?.content === '--' &&
+    tail.length <= MAX_SIGNATURE_LINE_COUNT &&
+    !tail.some(({ content }) => POSTSCRIPT_PATTERN.test(content));
+  return isSignature ? lines.slice(0, tailIndex) : lines;
 }
 
 /** The line index of the block of ">" lines that ends the text, with its attribution. */
@@ -81,9 +95,12 @@ function findMarkedQuote(lines: Line[]): number | null {
   if (firstLine === undefined) {
     return null;
   }
-  const attributionLineCount = countAttributionLines(lines.slice(0, quoteIndex));
-  if (attributionLineCount > 0 || isAttribution([firstLine])) {
-    return quoteIndex - attributionLineCount;
+  // Apple Mail quotes the attribution too, and Gmail may wrap it before the ">" of an address.
+  for (const endIndex of [quoteIndex, quoteIndex + 1]) {
+    const lineCount = countAttributionLines(lines.slice(0, endIndex));
+    if (lineCount > 0) {
+      return endIndex - lineCount;
+    }
   }
   // "The page says:" before quoted lines makes them part of the new text.
   const isIntroduced = lines[quoteIndex - 1]?.content.endsWith(':') === true;

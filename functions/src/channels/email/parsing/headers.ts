@@ -1,3 +1,4 @@
+import { normalizeEmail } from '@/domain/rules/addresses';
 import { toSingleLine } from '@/domain/rules/replySubject';
 import type { ParsedMail } from 'mailparser';
 
@@ -10,11 +11,16 @@ import {
 
 /** Printable ASCII in angle brackets, which is safe to repeat in the header of a reply. */
 const MESSAGE_ID_PATTERN = /<[!-;=?-~]+>/g;
+const ADDRESS_PATTERN = /(?<![\w.+=-])[\w.+=-]{1,64}@[\w-]{1,63}(\.[\w-]{1,63}){1,5}/g;
 
-/** The undecoded value of the first header `name` (lowercase), or null if there is none. */
+/** The unparsed value of the first header `name` (lowercase), or null if there is none. */
 export function findHeader(mail: ParsedMail, name: string): string | null {
   const line = mail.headerLines.find(({ key }) => key === name)?.line;
-  return line === undefined ? null : toSingleLine(line.slice(line.indexOf(':') + 1));
+  if (line === undefined) {
+    return null;
+  }
+  // The parser keeps a raw line as one character per byte.
+  return toSingleLine(Buffer.from(line.slice(line.indexOf(':') + 1), 'latin1').toString());
 }
 
 export function hasContentType(mail: ParsedMail, mimeType: string): boolean {
@@ -29,6 +35,11 @@ export function cleanHeaderText(text: string, maxLength: number): string {
 
 export function readSubject(mail: ParsedMail): string {
   return cleanHeaderText(mail.subject ?? '', MAX_INBOUND_SUBJECT_LENGTH);
+}
+
+/** The distinct addresses in free text, normalized. */
+export function listAddresses(text: string): string[] {
+  return [...new Set(text.match(ADDRESS_PATTERN)?.map(normalizeEmail))];
 }
 
 export function listMessageIds(headerValue: string | string[] | undefined): string[] {

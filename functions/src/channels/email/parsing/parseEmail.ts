@@ -8,10 +8,8 @@ import type { EmailContent, EmailReport, ParsedEmail, RawEmail } from './parsedE
 import { createSourceFile, readContent } from './readContent';
 import { readReport } from './readReport';
 import { readSender } from './readSender';
+import { repairSource, sliceHeader } from './repairSource';
 import { hashKey } from '../../../core/hashKey';
-
-const MAX_HEADER_BYTES = 256 * 1024;
-const HEADER_FIELD_PATTERN = /^(from|to|subject|date|received|message-id|content-type)[ \t]*:/im;
 
 const PARSER_OPTIONS: SimpleParserOptions = {
   keepCidLinks: true,
@@ -25,19 +23,8 @@ interface DecodedEmail {
   content: EmailContent;
 }
 
-function sliceHeader(source: Buffer): string {
-  return source.toString('latin1', 0, MAX_HEADER_BYTES).split(/\r?\n\r?\n/, 1)[0] ?? '';
-}
-
 function parseHeader(source: Buffer): Promise<ParsedMail> {
   return simpleParser(Buffer.from(`${sliceHeader(source)}\r\n\r\n`, 'latin1'), PARSER_OPTIONS);
-}
-
-/** The parser would take the first paragraph of a mail without any header field for its header. */
-function ensureHeader(source: Buffer): Buffer {
-  return HEADER_FIELD_PATTERN.test(sliceHeader(source))
-    ? source
-    : Buffer.concat([Buffer.from('\r\n'), source]);
 }
 
 async function decodeEmail({ source, isOversized }: RawEmail): Promise<DecodedEmail> {
@@ -48,7 +35,7 @@ async function decodeEmail({ source, isOversized }: RawEmail): Promise<DecodedEm
     };
   }
   try {
-    const mail = await simpleParser(ensureHeader(source), PARSER_OPTIONS);
+    const mail = await simpleParser(repairSource(source), PARSER_OPTIONS);
     return { mail, content: readContent(mail, source) };
   } catch (error) {
     logger.warn(`A mail of ${source.length} bytes is unreadable: ${String(error)}`);

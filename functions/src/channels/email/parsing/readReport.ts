@@ -1,7 +1,6 @@
-import { normalizeEmail } from '@/domain/rules/addresses';
 import { simpleParser, type ParsedMail } from 'mailparser';
 
-import { findHeader, listMessageIds, readReferences, readSubject } from './headers';
+import { findHeader, listAddresses, listMessageIds, readReferences, readSubject } from './headers';
 import { isReport } from './isReport';
 import type { EmailReport, EmailSender, ReportOutcome } from './parsedEmail';
 import { classifyRejection } from '../classifyRejection';
@@ -13,9 +12,9 @@ const MAX_RECIPIENT_COUNT = 5;
 const REPORT_PART_PATTERN = /^message\/|^text\/rfc822-headers/;
 const RETURNED_MAIL_PATTERN =
   /^[ \t>]{0,8}(received|return-path|dkim-signature|message-id|from):/im;
-const ADDRESS_PATTERN = /(?<![\w.+=-])[\w.+=-]{1,64}@[\w-]{1,63}(\.[\w-]{1,63}){1,5}/g;
-const DELAY_PATTERN =
-  /\(delay\)|delayed mail|delivery (is |has been )?delayed|message delayed|warning (message )?only|only a (temporary failure|warning)|not yet been delivered|will (be retried|retry|keep trying|continue)|not need to resend|verzögert/i;
+/** Delay warnings, and the other reports without an Action field that announce no failure. */
+const NO_FAILURE_PATTERN =
+  /\(delay\)|delayed mail|delivery (is |has been )?delayed|message delayed|warning (message )?only|only a (temporary failure|warning)|not yet been delivered|will (be retried|retry|keep trying|continue)|not need to resend|verzögert|successful(ly)? (mail )?deliver(y report|ed to)|notificationType\W+(Complaint|Delivery)/i;
 
 /** The values of all lines `name: value`, unfolded. */
 function listFieldValues(text: string, name: string): string[] {
@@ -41,7 +40,7 @@ function readOutcome(mail: ParsedMail, reportText: string, notice: string): Repo
   const actions = listFieldValues(reportText, 'action').join(' ');
   const isFailed = /fail|expired|delayed|deliver|relayed|expanded/i.test(actions)
     ? /fail|expired/i.test(actions)
-    : !DELAY_PATTERN.test(`${readSubject(mail)}\n${notice}`);
+    : !NO_FAILURE_PATTERN.test(`${readSubject(mail)}\n${notice}`);
   if (!isFailed) {
     // `relayed` and `expanded` only say that another server took the mail.
     return /delivered/i.test(actions) ? { status: 'delivered' } : null;
@@ -68,8 +67,8 @@ function listRecipients(mail: ParsedMail, reportText: string, notice: string): s
     findHeader(mail, 'x-failed-recipients') ?? '',
     ...listFieldValues(reportText, '(?:original|final)-recipient'),
   ].join(' ');
-  const addresses = declaredRecipients.match(ADDRESS_PATTERN) ?? notice.match(ADDRESS_PATTERN);
-  return [...new Set(addresses?.map(normalizeEmail))];
+  const addresses = listAddresses(declaredRecipients);
+  return addresses.length > 0 ? addresses : listAddresses(notice);
 }
 
 /** Returns null unless `mail` is a bounce, a delivery report or a read report. */

@@ -13,11 +13,22 @@ interface Mailbox {
   name: string;
 }
 
-function listMailboxes(entries: EmailAddress[] = []): Mailbox[] {
+function listMailboxes(entries: EmailAddress[]): Mailbox[] {
   return entries
     .flatMap((entry) => entry.group ?? [entry])
     .map(({ address = '', name }) => ({ address: normalizeEmail(address), name }))
     .filter(({ address }) => address.length <= MAX_ADDRESS_LENGTH && ADDRESS_PATTERN.test(address));
+}
+
+function readMailboxes(mail: ParsedMail, headerName: string): Mailbox[] {
+  const value = findHeader(mail, headerName) ?? '';
+  const mailboxes = listMailboxes(parseAddressHeader(value));
+  if (mailboxes.length > 0) {
+    return mailboxes;
+  }
+  // Obsolete syntax allows comments and spaces inside an address, and some senders omit commas.
+  const bareValue = value.replace(/\([^()]*\)/g, '').replace(/ ?([.@]) ?/g, '$1');
+  return listMailboxes(listAddresses(bareValue).map((address) => ({ address, name: '' })));
 }
 
 /**
@@ -25,11 +36,8 @@ function listMailboxes(entries: EmailAddress[] = []): Mailbox[] {
  * A Reply-To that names the shop itself would make replies loop, so it is ignored.
  */
 export function readSender(mail: ParsedMail, shopAddress: string | null): EmailSender {
-  const [from] = [
-    ...listMailboxes(mail.from?.value),
-    ...listMailboxes(parseAddressHeader(findHeader(mail, 'sender') ?? '').value),
-  ];
-  const replyTo = listMailboxes(mail.replyTo?.value).find(({ address }) => address !== shopAddress);
+  const [from] = [...readMailboxes(mail, 'from'), ...readMailboxes(mail, 'sender')];
+  const replyTo = readMailboxes(mail, 'reply-to').find(({ address }) => address !== shopAddress);
   const contact = replyTo ?? from;
   const fromName = contact?.address === from?.address ? mail.from?.value[0]?.name : undefined;
   const name = cleanHeaderText(contact?.name || (fromName ?? ''), MAX_DISPLAY_NAME_LENGTH);
