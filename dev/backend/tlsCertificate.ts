@@ -14,11 +14,7 @@ export interface TlsCredentials {
   cert: Buffer;
 }
 
-/** Creates the self-signed certificate of the loopback servers, once per checkout. */
-export async function ensureTlsCertificate(): Promise<void> {
-  if (existsSync(TLS_CERTIFICATE_PATH)) {
-    return;
-  }
+export async function generateTlsCredentials(): Promise<TlsCredentials> {
   const keyPair = await generate([{ name: 'commonName', value: LOOPBACK_HOST }], {
     algorithm: 'sha256',
     notAfterDate: addYears(new Date(), 10),
@@ -26,9 +22,18 @@ export async function ensureTlsCertificate(): Promise<void> {
       { name: 'subjectAltName', altNames: [{ type: IP_ADDRESS_NAME_TYPE, ip: LOOPBACK_HOST }] },
     ],
   });
+  return { key: Buffer.from(keyPair.private), cert: Buffer.from(keyPair.cert) };
+}
+
+/** Creates the self-signed certificate of the loopback servers, once per checkout. */
+export async function ensureTlsCertificate(): Promise<void> {
+  if (existsSync(TLS_CERTIFICATE_PATH)) {
+    return;
+  }
+  const { key, cert } = await generateTlsCredentials();
   await mkdir(CACHE_DIRECTORY, { recursive: true });
-  await writeFile(TLS_KEY_PATH, keyPair.private);
-  await writeFile(TLS_CERTIFICATE_PATH, keyPair.cert);
+  await writeFile(TLS_KEY_PATH, key);
+  await writeFile(TLS_CERTIFICATE_PATH, cert);
 }
 
 export async function readTlsCredentials(): Promise<TlsCredentials> {

@@ -38,16 +38,16 @@ const hostField = z
   )
   .pipe(z.string().min(1, 'required').regex(z.regexes.hostname, 'invalid_host'));
 
-const portField = z
-  .union([z.number(), z.string()])
-  .transform((input) => cleanTypedText(String(input)))
+export const portField = z
+  .string()
+  .transform(cleanTypedText)
   .pipe(z.string().min(1, 'required').regex(/^\d+$/, 'invalid_port'))
   .transform(Number)
   .pipe(z.number('invalid_port').min(1, 'invalid_port').max(MAX_PORT, 'invalid_port'));
 
 const mailServerField = z.object({
   host: hostField,
-  port: portField,
+  port: z.coerce.string<string | number>().pipe(portField),
   security: mailSecuritySchema,
 });
 
@@ -57,8 +57,9 @@ export const connectEmailChannelContract = {
   requestSchema: z.object({
     address: emailField,
     senderName: createTextField(80).transform(toSingleLine),
-    username: z.string().transform(cleanTypedText).pipe(createTextField(254)),
-    /** Empty keeps the stored password, where `canReusePassword` allows it. */
+    /** Empty means `address`. */
+    username: z.string().max(254, 'too_long').transform(cleanTypedText),
+    /** Empty keeps the stored password, unless a host or the user name changes. */
     password: z.string().max(1024, 'too_long'),
     imap: mailServerField,
     smtp: mailServerField,

@@ -21,12 +21,3 @@ export type MailProtocol = 'imap' | 'smtp';
 export type MailSecurity = z.infer<typeof mailSecuritySchema>;
 export type MailServer = z.infer<typeof mailServerSchema>;
 export type EmailSettings = z.infer<typeof emailSettingsSchema>;
-
-/** A stored password goes only to the hosts, and with the user name, for which it was typed. */
-export function canReusePassword(stored: EmailSettings, changed: EmailSettings): boolean {
-  return (
-    stored.username === changed.username &&
-    stored.imap.host === changed.imap.host &&
-    stored.smtp.host === changed.smtp.host
-  );
-}

@@ -1,12 +1,21 @@
 import { connectEmailChannelContract } from '@/domain/callables/channels';
 import { AppError } from '@/domain/errors';
-import { canReusePassword, type EmailSettings } from '@/domain/models/emailSettings';
+import type { EmailSettings } from '@/domain/models/emailSettings';
 
 import { findMailAccount } from './mailAccount';
 import { saveMailAccount } from './saveMailAccount';
 import { testMailAccount } from './testMailAccount';
 import { requireAdmin } from '../../core/authorization';
 import { defineCallable } from '../../core/defineCallable';
+
+/** A stored password goes only to the hosts, and with the user name, for which it was typed. */
+function canReusePassword(stored: EmailSettings, changed: EmailSettings): boolean {
+  return (
+    stored.username === changed.username &&
+    stored.imap.host === changed.imap.host &&
+    stored.smtp.host === changed.smtp.host
+  );
+}
 
 async function requireStoredPassword(
   workspaceId: string,
@@ -26,8 +35,9 @@ export const connectEmailChannel = defineCallable({
   contract: connectEmailChannelContract,
   authorize: requireAdmin,
   handle: async ({ workspace }, request) => {
-    const password = request.password || (await requireStoredPassword(workspace.id, request));
-    const account = { ...request, password };
+    const settings = { ...request, username: request.username || request.address };
+    const password = request.password || (await requireStoredPassword(workspace.id, settings));
+    const account = { ...settings, password };
     await saveMailAccount(workspace.id, account, await testMailAccount(account));
     return {};
   },

@@ -26,7 +26,7 @@ export interface ComposedEmail {
 }
 
 export async function composeEmail(
-  account: MailAccount,
+  account: Pick<MailAccount, 'address' | 'senderName'>,
   draft: EmailDraft,
 ): Promise<ComposedEmail> {
   const { default: MailComposer } = await import('nodemailer/lib/mail-composer');

@@ -140,7 +140,7 @@ export function findQuoteStart(text: string, subject: string): number | null {
     return null;
   }
   const lines = listNonBlankLines(text);
-  const quoteIndex = findHeaderQuote(lines) ?? findMarkedQuote(lines);
+  const quoteIndex = findHeaderQuote(lines) ?? findMarkedQuote(removeSignature(lines));
   if (quoteIndex === null || lines.slice(0, quoteIndex + 1).some(isForwardMarker)) {
     return null;
   }

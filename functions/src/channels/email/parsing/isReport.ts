@@ -14,12 +14,12 @@ const SOFTWARE_PATTERN = /\b(no-?reply|bounces?|mailer|mail.?filter|administrato
 const HUMAN_SUBJECT_PATTERN = /^(re|aw|fwd?|wg) ?:/i;
 /** Parcels fail to be delivered under the same subjects. */
 const FAILURE_SUBJECT_PATTERN =
-  /undeliver|non.?deliver|not (be )?deliver|returned mail|mail (system )?error|failure notice|bounce|(delivery|mail) (status|fail|has failed|error|problem|report|notification)|unzustellbar|nicht zu(ge)?stell|non remis|no se puede entregar|non recapitabile|onbestelbaar/i;
+  /undeliver|non.?deliver|not (be )?deliver|returned mail|mail (system )?error|failure notice|bounce|(delivery|mail) (status|fail|has failed|error|problem|report|notification)|unzustellbar|nicht zu(ge)?stell|non remis|no se puede entregar|non recapitabile|onbestelbaar|メールエラー/i;
 const FAILURE_WORDING_PATTERN =
   /(undeliver\w+|returned) mail|user unknown|unknown user|no such user|mailbox (is )?(full|unavailable)|(message|e-?mail)\s(could\snot|couldn't|cannot|was\snot|wasn't)\s(be\s)?delivered|(unable\sto|not\sable\sto|could\snot)\sdeliver\s(your\s|the\s)?(message|e-?mail)|(nachricht|e-?mail) (an \S+ )?(konnte|wurde) nicht zugestellt/i;
 /** An SMTP reply, or the header of the returned mail. */
 const PROTOCOL_TRACE_PATTERN =
-  /\b[45]\d\d[ -]#?[45]\.\d\.\d|\bsmtp\b.{0,80}\b[45]\d\d\b|\b55\d\b.{0,80}(user|mailbox)|^[ \t]{0,8}(received: from|message-id: ?<)/im;
+  /\b[45]\d\d[ -]#?[45]\.\d\.\d|\bsmtp\b.{0,80}\b[45]\d\d\b|(^|: ?)55\d[ -].{0,80}(user|mailbox)|^[ \t]{0,8}(received: from|message-id: ?<)/im;
 const AMAZON_SES_PATTERN = /"notificationType\\?" ?: ?\\?"(Bounce|Complaint|Delivery)/;
 
 /**

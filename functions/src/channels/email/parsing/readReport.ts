@@ -38,9 +38,11 @@ function readOutcome(mail: ParsedMail, reportText: string, notice: string): Repo
     return /;\s*displayed/i.test(disposition) ? { status: 'read' } : null;
   }
   const actions = listFieldValues(reportText, 'action').join(' ');
+  // The subject of the original mail may follow a colon.
+  const [subjectPrefix] = readSubject(mail).split(':', 1);
   const isFailed = /fail|expired|delayed|deliver|relayed|expanded/i.test(actions)
     ? /fail|expired/i.test(actions)
-    : !NO_FAILURE_PATTERN.test(`${readSubject(mail)}\n${notice}`);
+    : !NO_FAILURE_PATTERN.test(`${subjectPrefix}\n${notice}`);
   if (!isFailed) {
     // `relayed` and `expanded` only say that another server took the mail.
     return /delivered/i.test(actions) ? { status: 'delivered' } : null;
@@ -92,7 +94,7 @@ export async function readReport(
         ? null
         : readSubject(await simpleParser(`Subject: ${encodedSubject}\n\n`)),
     recipients: listRecipients(mail, reportText, notice)
-      .filter((address) => address !== shopAddress && address !== email.fromAddress)
+      .filter((address) => address !== shopAddress)
       .slice(0, MAX_RECIPIENT_COUNT),
   };
 }

@@ -1,7 +1,7 @@
 import { normalizeEmail } from '@/domain/rules/addresses';
 import { parseAddressHeader, type EmailAddress, type ParsedMail } from 'mailparser';
 
-import { cleanHeaderText, findHeader } from './headers';
+import { cleanHeaderText, findHeader, listAddresses } from './headers';
 import type { EmailSender } from './parsedEmail';
 import { MAX_ADDRESS_LENGTH, MAX_DISPLAY_NAME_LENGTH } from '../limits';
 
@@ -22,7 +22,7 @@ function listMailboxes(entries: EmailAddress[]): Mailbox[] {
 
 function readMailboxes(mail: ParsedMail, headerName: string): Mailbox[] {
   const value = findHeader(mail, headerName) ?? '';
-  const mailboxes = listMailboxes(parseAddressHeader(value));
+  const mailboxes = listMailboxes(parseAddressHeader(value).value);
   if (mailboxes.length > 0) {
     return mailboxes;
   }
@@ -44,6 +44,6 @@ export function readSender(mail: ParsedMail, shopAddress: string | null): EmailS
   return {
     fromAddress: from?.address ?? null,
     contactAddress: contact?.address ?? null,
-    contactName: name === '' || normalizeEmail(name) === contact?.address ? null : name,
+    contactName: name === '' || listAddresses(name).length > 0 ? null : name,
   };
 }

@@ -22,7 +22,8 @@ export function repairSource(source: Buffer): Buffer {
   const header = sliceHeader(source);
   const lines = header.split('\n');
   const lastFieldIndex = lines.findLastIndex((line) => KNOWN_FIELD_PATTERN.test(line));
-  if (lastFieldIndex === -1) {
+  const hasHeader = lastFieldIndex !== -1 && /^(From |.*:)/.test(header);
+  if (!hasHeader) {
     return Buffer.concat([Buffer.from('\r\n'), source]);
   }
 

@@ -3,13 +3,10 @@ import type { ImapFlow } from 'imapflow';
 import pLimit from 'p-limit';
 
 import { downloadMails, type FetchedEmail, type MailListing } from './fetchMail';
-import { storeEmail } from '../inbound/storeEmail';
 import type { MailAccount } from '../mailAccount';
-import type { ParsedEmail } from '../parsing/parsedEmail';
 import { describeError, parseMailError } from '../transport/connectionErrors';
 
 const MAX_DOWNLOAD_BYTES = 4 * 1024 * 1024;
-const SENDER_CONCURRENCY = 25;
 
 /** Shared by all mailboxes of the process: a mail takes several times its size while it is parsed. */
 const limitLargeDownloads = pLimit(2);
@@ -60,33 +57,11 @@ async function downloadReadableMails(
   return mails;
 }
 
-/** Stores one sender's mails in order and different senders' side by side. Returns the stored UIDs. */
 async function importDownload(context: ImportContext, download: Download): Promise<number[]> {
-  const { workspaceId, account } = context;
-  const { parseEmail } = await import('../parsing/parseEmail');
-  const mailsBySender = new Map<string | null, { uid: number; email: ParsedEmail }[]>();
-  for (const mail of await downloadReadableMails(context, download.listings)) {
-    const email = await parseEmail(mail, account.address);
-    const senderMails = mailsBySender.get(email.contactAddress) ?? [];
-    mailsBySender.set(email.contactAddress, [...senderMails, { uid: mail.uid, email }]);
-  }
-
-  const storedUids: number[] = [];
-  const limitSenders = pLimit(SENDER_CONCURRENCY);
-  const senderTasks = [...mailsBySender.values()].map((senderMails) =>
-    limitSenders(async () => {
-      for (const { uid, email } of senderMails) {
-        try {
-          await storeEmail(workspaceId, account.address, email);
-          storedUids.push(uid);
-        } catch (error) {
-          logger.error(`Storing the mail with UID ${uid} in ${workspaceId} failed`, error);
-        }
-      }
-    }),
-  );
-  await Promise.all(senderTasks);
-  return storedUids;
+  const mails = await downloadReadableMails(context, download.listings);
+  // Loaded on demand: the parsers would lengthen the cold start of every function.
+  const { storeMails } = await import('./storeMails');
+  return storeMails(context.workspaceId, context.account.address, mails);
 }
 
 /** Imports the listed mails, and returns the UIDs of those that must be tried again. */
