@@ -35,6 +35,9 @@ function createScreenProject(platform) {
     moduleNameMapper: {
       '\\.css$': '<rootDir>/__tests__/support/screens/emptyStylesheet.ts',
       ...moduleNameMapper,
+      // Metro takes the source. In the CommonJS build, Babel does not recognize the worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },

@@ -1,12 +1,11 @@
-import { openURL } from 'expo-linking';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCopyText } from '@/hooks/useCopyText';
-import { splitLinks } from '@/lib/splitLinks';
-import { showErrorToast } from '@/stores/toastStore';
 
 import { BUBBLE_COLORS, type BubbleKind } from './Bubble';
+import { LinkedText } from './LinkedText';
+import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -29,55 +28,43 @@ function collapseText(text: string): string {
   return firstLines.slice(0, spaceIndex > 0 ? spaceIndex : COLLAPSED_LENGTH);
 }
 
-/** Text with tappable links. A trailing quote and the end of a long text are one tap away. */
+/** A trailing quote and the end of a long text are left out. One tap opens the whole text. */
 export function BubbleText({ kind, text, quoteStartIndex }: BubbleTextProps): ReactElement {
   const { t } = useTranslation();
   const copyText = useCopyText();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const colors = BUBBLE_COLORS[kind];
   const fullText = text.trim();
   const ownText = text.slice(0, quoteStartIndex ?? undefined).trim();
   const collapsedText = collapseText(ownText);
-  const expandLabel = t(
-    collapsedText === ownText ? 'conversation.showQuote' : 'conversation.showAll',
-  );
 
   return (
     <>
-      <Text
-        variant="message"
+      <LinkedText
+        text={collapsedText === ownText ? ownText : `${collapsedText} …`}
         color={colors.text}
+        linkColor={colors.link}
         accessibilityActions={[{ name: 'copy', label: t('common.copy') }]}
         onAccessibilityAction={() => copyText(fullText)}
-      >
-        {splitLinks(isExpanded ? fullText : collapsedText).map(
-          ({ text: segmentText, url }, index) =>
-            url === null ? (
-              segmentText
-            ) : (
-              <Text
-                key={index}
-                role="link"
-                variant="message"
-                color={colors.link}
-                className="underline"
-                onPress={() => void openURL(url).catch(showErrorToast)}
-              >
-                {segmentText}
-              </Text>
-            ),
-        )}
-      </Text>
+      />
       {collapsedText !== fullText && (
-        <Touchable
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
-          className="-my-2 min-h-touch justify-center"
-        >
-          <Text variant="caption" weight="semibold" color={colors.muted}>
-            {isExpanded ? t('conversation.showLess') : expandLabel}
-          </Text>
-        </Touchable>
+        <>
+          <Touchable
+            onPress={() => setIsSheetOpen(true)}
+            className="-my-2 min-h-touch justify-center"
+          >
+            <Text variant="caption" weight="semibold" color={colors.muted}>
+              {t(collapsedText === ownText ? 'conversation.showQuote' : 'conversation.showAll')}
+            </Text>
+          </Touchable>
+          <Sheet
+            title={t('conversation.fullText')}
+            isOpen={isSheetOpen}
+            onClose={() => setIsSheetOpen(false)}
+          >
+            <LinkedText selectable text={fullText} linkColor="email" className="px-3.5" />
+          </Sheet>
+        </>
       )}
     </>
   );

@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, FlatList, View } from 'react-native';
 
 import type { Contact } from '@/domain/models/contact';
 import type { TimelineState } from '@/hooks/conversation/useTimeline';
-import { FOLLOW_THRESHOLD, useTimelineScroll } from '@/hooks/conversation/useTimelineScroll';
+import { useTimelineScroll } from '@/hooks/conversation/useTimelineScroll';
 import { useColors } from '@/hooks/useColors';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
@@ -16,13 +15,6 @@ import { TimelineRow } from './TimelineRow';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
 
-const POSITION_SETTINGS = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
-  animateAutoScrollToBottom: false,
-};
-
-/** Has a fixed height, so that the entries beneath it do not move when it empties. */
 function OlderEntriesNotice({ hasOlderItems }: { hasOlderItems: boolean }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -51,17 +43,16 @@ export function TimelineList({
 }): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const { listRef, isScrolledUp, newItemCount, handleScroll, scrollToNewest } = useTimelineScroll(
-    timeline.items,
-  );
+  const { listRef, shownItems, isScrolledUp, newItemCount, handleScroll, scrollToNewest } =
+    useTimelineScroll(timeline.items);
 
   return (
     <View role="log" aria-label={t('conversation.timeline')} className="flex-1">
-      <FlashList
+      <FlatList
         ref={listRef}
-        data={timeline.items}
+        inverted
+        data={shownItems}
         keyExtractor={({ entry }) => `${entry.type}:${entry.data.id}`}
-        getItemType={({ entry }) => entry.type}
         renderItem={({ item }) => (
           <TimelineRow
             item={item}
@@ -69,11 +60,12 @@ export function TimelineList({
             contact={contact}
           />
         )}
-        ListHeaderComponent={<OlderEntriesNotice hasOlderItems={timeline.hasOlderItems} />}
-        onStartReached={timeline.loadOlderItems}
-        onStartReachedThreshold={1}
+        ListFooterComponent={<OlderEntriesNotice hasOlderItems={timeline.hasOlderItems} />}
+        onEndReached={timeline.loadOlderItems}
+        onEndReachedThreshold={2}
+        windowSize={7}
         onScroll={handleScroll}
-        maintainVisibleContentPosition={POSITION_SETTINGS}
+        scrollEventThrottle={16}
         keyboardShouldPersistTaps="handled"
       />
       {isScrolledUp && (

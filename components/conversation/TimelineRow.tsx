@@ -16,7 +16,6 @@ interface TimelineRowProps {
   contact: Contact;
 }
 
-/** Entries are keyed, because the list reuses rows and an entry's state must not pass to another. */
 export const TimelineRow = memo(function TimelineRow({
   item,
   dayLabel,
@@ -33,17 +32,14 @@ export const TimelineRow = memo(function TimelineRow({
       )}
       {entry.type === 'message' && (
         <MessageEntry
-          key={entry.data.id}
           message={entry.data}
           outboxRow={outboxRow}
           showsFooter={isLastOfGroup}
           contact={contact}
         />
       )}
-      {entry.type === 'call' && <CallEntry key={entry.data.id} callLog={entry.data} />}
-      {entry.type === 'note' && (
-        <NoteEntry key={entry.data.id} note={entry.data} outboxRow={outboxRow} />
-      )}
+      {entry.type === 'call' && <CallEntry callLog={entry.data} />}
+      {entry.type === 'note' && <NoteEntry note={entry.data} outboxRow={outboxRow} />}
     </View>
   );
 }, dequal);

@@ -27,8 +27,7 @@ export const ConversationRow = memo(function ConversationRow({
 }: ConversationRowProps): ReactElement {
   const { t } = useTranslation();
   const { conversation } = row;
-  const { leadingActions, trailingActions } = useRowActions(conversation);
-  const actions = [...leadingActions, ...trailingActions];
+  const actions = useRowActions(conversation);
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwiped = useRef(false);
 
@@ -54,12 +53,11 @@ export const ConversationRow = memo(function ConversationRow({
   return (
     <Swipeable
       ref={swipeableRef}
-      overshootLeft={false}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
       onSwipeableClose={() => (isSwiped.current = false)}
-      renderLeftActions={() => <SwipeActions actions={leadingActions} onSelect={selectAction} />}
-      renderRightActions={() => <SwipeActions actions={trailingActions} onSelect={selectAction} />}
+      // One side only: Swipeable's invisible right layer takes the taps on left actions.
+      renderRightActions={() => <SwipeActions actions={actions} onSelect={selectAction} />}
     >
       <Pressable
         role="button"

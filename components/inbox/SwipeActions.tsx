@@ -27,7 +27,7 @@ export function SwipeActions({ actions, onSelect }: SwipeActionsProps): ReactEle
             key={action.name}
             tabIndex={-1}
             onPress={() => onSelect(action)}
-            className="w-[92px] items-center justify-center gap-1 px-1"
+            className="w-[86px] items-center justify-center gap-1 px-1"
             style={{ backgroundColor: colors[background] }}
           >
             <Icon icon={action.icon} color={foreground} />

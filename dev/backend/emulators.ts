@@ -102,3 +102,11 @@ export async function startEmulators(): Promise<ChildProcess> {
     });
   });
 }
+
+export async function clearFirestore(): Promise<void> {
+  const url = `http://${EMULATOR_HOST}:${getPort('firestore')}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
+  const response = await fetch(url, { method: 'DELETE' });
+  if (!response.ok) {
+    throw new Error(`Clearing the Firestore emulator answered HTTP ${response.status}`);
+  }
+}

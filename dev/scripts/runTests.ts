@@ -1,5 +1,6 @@
 import '../backend/loadEnvironment';
 
+import { clearFirestore } from '../backend/emulators';
 import { startStaticPreview } from '../backend/preview';
 import { runProcess, runScript } from '../backend/processes';
 import { isPortInUse } from '../backend/servers';
@@ -38,16 +39,17 @@ const TEST_LAYERS: Record<string, TestLayer> = {
 runScript(async () => {
   const [layerNames = '', ...runnerArguments] = process.argv.slice(2);
   await ensureTlsCertificate();
-  let isBackendRunning = await isPortInUse('testBackend');
+  const isBackendShared = await isPortInUse('testBackend');
+  let hasStartedBackend = false;
 
   for (const layerName of layerNames.split(',')) {
     const layer = TEST_LAYERS[layerName];
     if (layer === undefined) {
       throw new Error(`Unknown test layer "${layerName}"`);
     }
-    if (layer.needsBackend && !isBackendRunning) {
-      await startBackend();
-      isBackendRunning = true;
+    if (layer.needsBackend && !isBackendShared) {
+      await (hasStartedBackend ? clearFirestore() : startBackend());
+      hasStartedBackend = true;
     }
     if (layer.needsPreview && !(await isPortInUse('app'))) {
       await startStaticPreview();

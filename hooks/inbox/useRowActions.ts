@@ -28,10 +28,7 @@ export interface RowAction {
   runAction: () => void;
 }
 
-export function useRowActions(conversation: Conversation): {
-  leadingActions: RowAction[];
-  trailingActions: RowAction[];
-} {
+export function useRowActions(conversation: Conversation): RowAction[] {
   const { t } = useTranslation();
   const { agent } = useMember();
   const { assignAgent, changeStatus, markRead, markUnread } = useConversationActions();
@@ -50,8 +47,7 @@ export function useRowActions(conversation: Conversation): {
       ? createAction('reopen', () => changeStatus(conversation, 'open'))
       : createAction('close', () => changeStatus(conversation, 'closed'));
 
-  return {
-    leadingActions: conversation.assigneeId === agent.id ? [readAction] : [takeAction, readAction],
-    trailingActions: [statusAction],
-  };
+  return conversation.assigneeId === agent.id
+    ? [readAction, statusAction]
+    : [readAction, takeAction, statusAction];
 }
