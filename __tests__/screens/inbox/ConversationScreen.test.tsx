@@ -110,7 +110,7 @@ describe('timeline', () => {
 
     await pressButton('Show quoted text');
 
-    expect(screen.getByText(/Earlier text/)).toBeVisible();
+    expect(await screen.findByText(/Earlier text/)).toBeVisible();
   });
 
   it('copies a message on a long press', async () => {
