@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ContactBrowser } from '@/components/contacts/ContactBrowser';
 import { IconButton } from '@/components/ui/IconButton';
@@ -19,19 +18,17 @@ export function ContactsScreen(): ReactElement {
 
   return (
     <SafeArea>
-      <View className="w-full max-w-readable self-center">
-        <TabHeader
-          title={t('common.tabs.Contacts')}
-          action={
-            <IconButton
-              variant="tinted"
-              icon={UserRoundPlus}
-              label={t('contacts.form.addTitle')}
-              onPress={addContact}
-            />
-          }
-        />
-      </View>
+      <TabHeader
+        title={t('common.tabs.Contacts')}
+        action={
+          <IconButton
+            variant="tinted"
+            icon={UserRoundPlus}
+            label={t('contacts.form.addTitle')}
+            onPress={addContact}
+          />
+        }
+      />
       <ContactBrowser
         onSelect={(contactId) => navigation.navigate('ContactDetail', { contactId })}
         onAdd={addContact}

@@ -26,15 +26,17 @@ export function foldText(text: string): string {
     .replace(/[ßæœøłđıς]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
 }
 
-/** "Müller" has the spellings "muller" and "mueller". */
-function listSpellings(text: string): string[] {
-  const expandedText = text.normalize('NFC').replace(/[äöü]/gi, '$&e');
-  return [...new Set([foldText(text), foldText(expandedText)])];
-}
-
 /** A number query has only digits, so the tag "10-517" is also stored as "10517". */
 function removeDigitSeparators(text: string): string {
   return text.replace(/(\d)[\s()+./\p{Pd}]+(?=\d)/gu, '$1');
+}
+
+/** "Müller" and "Mueller" both have the spellings "muller" and "mueller". The "ue" of "Bauer" is no umlaut. */
+function listSpellings(text: string): string[] {
+  const foldedText = foldText(text);
+  const expandedText = foldText(text.normalize('NFC').replace(/[äöü]/gi, '$&e'));
+  const contractedText = foldedText.replace(/(a|o|(?:^|[^aeq])u)e/g, '$1');
+  return [foldedText, expandedText, contractedText, removeDigitSeparators(foldedText)];
 }
 
 /** The text in which `parseSearchQuery`'s terms are looked up as substrings. */
@@ -48,12 +50,13 @@ export function createSearchText(contact: Contact): string {
     ...addresses,
   ];
   const spellings = fields.filter((field) => !isProviderUserId(field)).flatMap(listSpellings);
-  return [...new Set([...spellings, ...spellings.map(removeDigitSeparators)])].join(' ');
+  return [...new Set(spellings)].join(' ');
 }
 
+/** Each spelling costs a scan of all contacts, so the variants are in the search text and not here. */
 function listTermSpellings(term: string): string[] {
   if (!NUMBER_PATTERN.test(term)) {
-    return listSpellings(term);
+    return [foldText(term)];
   }
   // "0151 …" and "0049 151 …" are stored as "+49151…".
   const digits = term.replace('(0)', '').replace(/\D/g, '');

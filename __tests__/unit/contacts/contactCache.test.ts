@@ -73,6 +73,12 @@ it.each([
   expect(contacts.map(({ id }) => id)).toEqual(expectedIds);
 });
 
+it.each(['Muller', 'Mueller'])('finds the name %s by the query "Müller"', async (name) => {
+  const database = await createDatabase([buildTestContact({ name })]);
+
+  expect(await listContacts(database, { searchQuery: 'Müller' })).toMatchObject([{ name }]);
+});
+
 it('sorts by name or profile name, with numbers and other scripts last', async () => {
   const expectedRows = [
     ['A', 'anna'],
