@@ -24,8 +24,8 @@ export function ChannelActivity({ channel }: { channel: Channel }): ReactElement
     <View className="flex-row items-center gap-3">
       <View className="flex-1 gap-0.5">
         {senderName !== undefined && (
-          <Text variant="caption" color="muted" numberOfLines={2}>
-            {t('channels.sendsAs', { senderName })}
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {t('channels.senderName', { senderName })}
           </Text>
         )}
         <Text variant="caption" color="muted">

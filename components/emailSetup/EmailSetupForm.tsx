@@ -32,9 +32,10 @@ export function EmailSetupForm({ channel }: { channel: Channel | undefined }): R
   return (
     <ScrollContent>
       <OfflineNotice />
-      {channel?.lastError ? (
+      {channel?.lastError && (
         <Banner tone="error" message={t(`channels.error.${channel.lastError}`)} />
-      ) : (
+      )}
+      {!hasStoredPassword && (
         <Banner tone="email" icon="email" message={t('channels.emailSetup.intro')} />
       )}
       <MailboxStep form={form} onAddressEntered={suggestProvider} />

@@ -70,6 +70,10 @@ it('stays far below the size of a Firestore document when every field is oversiz
 
 it.each([
   ['too many parts', buildMultipart('multipart/mixed', buildFileParts(1001))],
+  [
+    'quotes nested too deeply',
+    buildMime({ 'Content-Type': 'text/html' }, '<blockquote>'.repeat(101)),
+  ],
   ['too many HTML tags', buildMime({ 'Content-Type': 'text/html' }, '<b>'.repeat(60_001))],
 ])('keeps sender, subject and source of a mail with %s', async (_fault, source) => {
   expect(await parseMime(source)).toMatchObject({

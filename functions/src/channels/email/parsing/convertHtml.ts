@@ -2,6 +2,8 @@ import { compile } from 'html-to-text';
 
 /** Parsing takes quadratic time in the nesting depth, which the number of tags bounds. */
 const MAX_TAG_COUNT = 60_000;
+/** Each level of quotes or lists copies all the text within it. */
+const MAX_INDENTATION_DEPTH = 100;
 const EMBEDDED_IMAGE_PATTERN = /src=["']data:(image\/[\w.+-]{1,40});base64,([\w+/=\s]*)["']/gi;
 
 const convertToText = compile({
@@ -25,12 +27,24 @@ const convertToText = compile({
   baseElements: { selectors: [] },
 });
 
+function assertConvertible(markup: string): void {
+  let tagCount = 0;
+  let depth = 0;
+  for (const [, slash, indentingTag] of markup.matchAll(/<(\/?)(blockquote|[ou]l\b)?/gi)) {
+    tagCount += 1;
+    if (indentingTag !== undefined) {
+      depth = Math.max(0, slash ? depth - 1 : depth + 1);
+    }
+    if (tagCount > MAX_TAG_COUNT || depth > MAX_INDENTATION_DEPTH) {
+      throw new Error(`HTML exceeds a limit at tagCount ${tagCount}, indentation depth ${depth}`);
+    }
+  }
+}
+
 /** Throws for markup too large or too deeply nested to convert. */
 export function convertHtml(html: string): string {
   const markup = html.replace(EMBEDDED_IMAGE_PATTERN, '');
-  if (markup.split('<', MAX_TAG_COUNT + 2).length > MAX_TAG_COUNT + 1) {
-    throw new Error(`HTML exceeds MAX_TAG_COUNT (${MAX_TAG_COUNT})`);
-  }
+  assertConvertible(markup);
   return convertToText(markup)
     .replaceAll('\u00a0', ' ')
     .replace(/^ +$/gm, '')

@@ -15,7 +15,8 @@ const PARSER_OPTIONS: SimpleParserOptions = {
   keepCidLinks: true,
   keepDeliveryStatus: true,
   skipTextToHtml: true,
-  maxHtmlLengthToParse: 1_000_000,
+  // Longer markup is left to `convertHtml`, which bounds the work.
+  maxHtmlLengthToParse: 50_000,
 };
 
 interface DecodedEmail {
