@@ -1,5 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -10,11 +8,11 @@ import {
 } from '@/domain/callables/whatsappChannel';
 import { getErrorCode, type ErrorCode } from '@/domain/errors';
 import type { Channel } from '@/domain/models/channel';
-import { playHaptic } from '@/lib/haptics';
 import { getErrorText } from '@/lib/i18n';
 import { showToast } from '@/stores/toastStore';
 
-import { useCallable } from '../useCallable';
+import { useFormMutation, type FormMutation } from '../useFormMutation';
+import { useServices } from '../useServices';
 import { useUnsavedChangesGuard } from '../useUnsavedChangesGuard';
 
 const EMPTY_CONNECTION = { accountId: '', phoneNumberId: '', accessToken: '', appSecret: '' };
@@ -27,52 +25,42 @@ const FIELD_BY_ERROR_CODE = new Map<ErrorCode, keyof WhatsappConnection>([
   ['whatsapp_app_secret_refused', 'appSecret'],
 ]);
 
-interface CredentialsFormState {
-  form: UseFormReturn<WhatsappConnection>;
+interface CredentialsFormState extends FormMutation<WhatsappConnection> {
   hasStoredSecrets: boolean;
-  submit: () => void;
   allowLeaving: () => void;
-  isPending: boolean;
-  /** A failure that concerns no single field. */
-  error: Error | null;
 }
 
+/** A refusal of one value is shown beneath its field, and any other as `error`. */
 export function useCredentialsForm(
   channel: Channel | null,
   onSaved?: () => void,
 ): CredentialsFormState {
   const { t } = useTranslation();
+  const { functions } = useServices();
   const hasStoredSecrets = channel !== null && channel.state !== 'not_connected';
-  const form = useForm({
-    resolver: zodResolver(
-      hasStoredSecrets ? whatsappConnectionSchema : completeWhatsappConnectionSchema,
-    ),
+  const mutation: FormMutation<WhatsappConnection> = useFormMutation({
+    schema: hasStoredSecrets ? whatsappConnectionSchema : completeWhatsappConnectionSchema,
     defaultValues: { ...EMPTY_CONNECTION, ...channel?.whatsappSettings },
+    submitValues: (connection) => functions.call(connectWhatsappChannelContract, connection),
+    onSuccess: handleSaved,
+    onError: showFieldError,
   });
-  const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
-  const { mutate, isPending, error } = useCallable(connectWhatsappChannelContract, {
-    meta: { hasInlineError: true },
-    onSuccess() {
-      showToast({ message: t('whatsappSetup.saved') });
-      allowLeaving();
-      onSaved?.();
-    },
-    onError(refusal) {
-      playHaptic('error');
-      const fieldName = FIELD_BY_ERROR_CODE.get(getErrorCode(refusal));
-      if (fieldName !== undefined) {
-        const fieldError = { type: 'server', message: getErrorText(refusal) };
-        form.setError(fieldName, fieldError, { shouldFocus: true });
-      }
-    },
-  });
+  const { allowLeaving } = useUnsavedChangesGuard(mutation.form.formState.isDirty);
 
-  return {
-    form,
-    hasStoredSecrets,
-    submit: () => void form.handleSubmit((connection) => mutate(connection))(),
-    allowLeaving,
-    isPending,
-    error: FIELD_BY_ERROR_CODE.has(getErrorCode(error)) ? null : error,
-  };
+  function handleSaved(): void {
+    showToast({ message: t('whatsappSetup.saved') });
+    allowLeaving();
+    onSaved?.();
+  }
+
+  function showFieldError(refusal: Error): void {
+    const fieldName = FIELD_BY_ERROR_CODE.get(getErrorCode(refusal));
+    if (fieldName !== undefined) {
+      const fieldError = { type: 'server', message: getErrorText(refusal) };
+      mutation.form.setError(fieldName, fieldError, { shouldFocus: true });
+    }
+  }
+
+  const error = FIELD_BY_ERROR_CODE.has(getErrorCode(mutation.error)) ? null : mutation.error;
+  return { ...mutation, error, hasStoredSecrets, allowLeaving };
 }
