@@ -3,14 +3,15 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Channel } from '@/domain/models/channel';
 import { formatAddress } from '@/domain/rules/addresses';
 
+import { WebhookFields } from './WebhookFields';
 import { WebhookGuide } from './WebhookGuide';
 import { WebhookValues } from './WebhookValues';
 import { DisconnectChannelButton } from '../channels/DisconnectChannelButton';
+import { Card } from '../ui/Card';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { OfflineNotice } from '../ui/OfflineNotice';
@@ -27,12 +28,13 @@ export function ConnectionDetails({ channel }: { channel: Channel }): ReactEleme
       {channel.state === 'pending' ? (
         <WebhookGuide />
       ) : (
-        <View className="gap-2">
+        <>
+          <Card className="gap-2.5 p-3.5">
+            <Text>{t('whatsappSetup.webhook.subscribeReminder')}</Text>
+            <WebhookFields />
+          </Card>
           <WebhookValues />
-          <Text variant="caption" color="muted" className="px-0.5">
-            {t('whatsappSetup.webhook.subscribeReminder')}
-          </Text>
-        </View>
+        </>
       )}
       <ListGroup>
         <ListRow

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MetaDashboardButton } from './MetaDashboardButton';
+import { WebhookFields } from './WebhookFields';
 import { WebhookValues } from './WebhookValues';
 import { Text } from '../ui/Text';
 
@@ -14,7 +15,7 @@ function Instruction({ position, text }: { position: number; text: string }): Re
           {position}
         </Text>
       </View>
-      <Text className="flex-1 pt-0.5">{text}</Text>
+      <Text className="min-w-0 flex-1 pt-0.5">{text}</Text>
     </View>
   );
 }
@@ -29,6 +30,7 @@ export function WebhookGuide(): ReactElement {
       <Instruction position={2} text={t('whatsappSetup.webhook.pasteStep')} />
       <WebhookValues />
       <Instruction position={3} text={t('whatsappSetup.webhook.subscribeStep')} />
+      <WebhookFields />
     </>
   );
 }

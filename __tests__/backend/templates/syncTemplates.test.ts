@@ -12,6 +12,7 @@ import {
 import {
   createWhatsappWorkspace,
   getWhatsappChannel,
+  retryReply,
   sendWhatsappReply,
 } from '../../support/backend/whatsapp';
 
@@ -70,6 +71,17 @@ describe('a submitted template', () => {
     expect(await listTemplates(workspace)).toMatchObject([
       { approval: 'draft', body: TEMPLATE_REQUEST.body },
     ]);
+  });
+
+  it('shows its edited text when a send that failed before the edit is retried', async () => {
+    const failedMessage = await sendTemplate({ first_name: 'Mara', order_number: '10517' });
+    await reviewNewestTemplate(workspace, { event: 'REJECTED' });
+    await saveTestTemplate(workspace, { body: 'Hello {{first_name}}, we got it.' });
+    await reviewNewestTemplate(workspace, { event: 'APPROVED' });
+
+    const message = await retryReply(workspace, failedMessage);
+
+    expect(message).toMatchObject({ status: 'sent', body: 'Hello Mara, we got it.' });
   });
 
   it('stops being sendable when a send shows that WhatsApp has paused it', async () => {

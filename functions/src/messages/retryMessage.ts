@@ -1,5 +1,6 @@
 import { retryMessageContract, type RetryMessageRequest } from '@/domain/callables/messages';
 import type { Message } from '@/domain/models/message';
+import { fillPlaceholders } from '@/domain/rules/placeholders';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { SEND_OPTIONS } from './deliverMessage';
@@ -25,14 +26,14 @@ async function queueNextAttempt(
     requireDocument(getReceiptReference(workspace.id, 'outbox', messageId)),
     readSendRate(agent),
   ]);
-  const { status, attemptNumber } = failedMessage.data;
+  const { status, attemptNumber, template: messageTemplate } = failedMessage.data;
   if (status !== 'failed' || attemptNumber !== failedAttemptNumber) {
     return { isReplay: true, message: failedMessage.data };
   }
   const { contact, channel, template } = await readSendDocuments(workspace.id, {
     contactId: conversation.data.contactId,
     channelType: failedMessage.data.channel,
-    templateId: failedMessage.data.template?.id,
+    templateId: messageTemplate?.id,
   });
 
   const now = Date.now();
@@ -41,6 +42,9 @@ async function queueNextAttempt(
     error: null,
     providerMessageId: null,
     attemptNumber: attemptNumber + 1,
+    // The template may have been edited since, and WhatsApp renders its current text.
+    ...(template &&
+      messageTemplate && { body: fillPlaceholders(template.body, messageTemplate.parameters) }),
   };
   const batch = firestore.batch();
   addSendCount(batch, sendRate, now);
