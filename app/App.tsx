@@ -20,6 +20,7 @@ import { i18n } from '@/lib/i18n';
 import { ServicesProvider } from '@/providers/ServicesProvider';
 import type { Services } from '@/services/Services';
 
+import { ErrorBoundary } from './ErrorBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
 
 const FONTS = {
@@ -41,7 +42,9 @@ export function App({ services }: { services: Services }): ReactElement {
           <I18nextProvider i18n={i18n}>
             <ServicesProvider services={services}>
               <StatusBar style="auto" />
-              {(areFontsLoaded || fontError !== null) && <RootNavigator />}
+              <ErrorBoundary>
+                {(areFontsLoaded || fontError !== null) && <RootNavigator />}
+              </ErrorBoundary>
               <ConfirmationHost />
               <ToastHost />
             </ServicesProvider>
