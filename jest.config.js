@@ -53,6 +53,7 @@ module.exports = {
   projects: [
     createNodeProject('unit', ['unit'], []),
     createNodeProject('backend', ['backend', 'rules'], backendSetUp),
+    createNodeProject('indexes', ['indexes'], backendSetUp),
     createNodeProject('interop', ['interop'], backendSetUp),
     createScreenProject('ios'),
     createScreenProject('android'),

@@ -20,3 +20,4 @@ export function getLoopbackUrl(name: PortName): string {
 
 export const APP_URL = `http://${EMULATOR_HOST}:${getPort('app')}`;
 export const FUNCTIONS_URL = `http://${EMULATOR_HOST}:${getPort('functions')}/${PROJECT_ID}/${REGION}`;
+export const FIRESTORE_EMULATOR_URL = `http://${EMULATOR_HOST}:${getPort('firestore')}/emulator/v1/projects/${PROJECT_ID}`;

@@ -11,6 +11,7 @@ import { PROJECT_ID } from '../settings';
 import {
   CACHE_DIRECTORY,
   EMULATOR_HOST,
+  FIRESTORE_EMULATOR_URL,
   getPort,
   LOOPBACK_HOST,
   ROOT_DIRECTORY,
@@ -104,7 +105,7 @@ export async function startEmulators(): Promise<ChildProcess> {
 }
 
 export async function clearFirestore(): Promise<void> {
-  const url = `http://${EMULATOR_HOST}:${getPort('firestore')}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
+  const url = `${FIRESTORE_EMULATOR_URL}/databases/(default)/documents`;
   const response = await fetch(url, { method: 'DELETE' });
   if (!response.ok) {
     throw new Error(`Clearing the Firestore emulator answered HTTP ${response.status}`);

@@ -56,4 +56,8 @@ runScript(async () => {
     }
     await layer.run(runnerArguments);
   }
+  // The emulator's index report outlasts `clearFirestore`, so it now covers every layer's queries.
+  if (hasStartedBackend) {
+    await createJestRunner('indexes')([]);
+  }
 });
