@@ -10,6 +10,7 @@ import { App } from '@/app/App';
 import { parseSettings } from '@/lib/settings';
 import { createCoreServices } from '@/services/createCoreServices';
 import { createNativeCallPort } from '@/services/device/calls/createNativeCallPort';
+import { createNativeFilePort } from '@/services/device/files/createNativeFilePort';
 import { createNativePushPort } from '@/services/device/push/createNativePushPort';
 import type { Services } from '@/services/Services';
 
@@ -32,6 +33,7 @@ const coreServices = createCoreServices({
 const services: Services = {
   ...coreServices,
   calls: createNativeCallPort(),
+  files: createNativeFilePort(),
   push: createNativePushPort(coreServices.connectivity),
 };
 

@@ -1,5 +1,6 @@
 import { App } from '@/app/App';
 import { createCoreServices } from '@/services/createCoreServices';
+import { createNativeFilePort } from '@/services/device/files/createNativeFilePort';
 import type { Services } from '@/services/Services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
@@ -15,6 +16,7 @@ import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 
+import { createBrowserFilePort } from './fakes/createBrowserFilePort';
 import { createFakeCallPort } from './fakes/createFakeCallPort';
 import { FakePushPort } from './fakes/FakePushPort';
 import { derivePort, PROJECT_ID, REGION, type PortName } from './settings';
@@ -52,6 +54,7 @@ const services: Services = {
     databaseName: 'tresen-dev.db',
   }),
   calls: createFakeCallPort(getServerUrl('phone')),
+  files: isBrowser ? createBrowserFilePort() : createNativeFilePort(),
   push: new FakePushPort(),
 };
 

@@ -4,6 +4,8 @@ import type { FunctionsApi } from './api/functionsApi';
 import type { Cache } from './cache/cache';
 import type { CallPort } from './device/calls/callPort';
 import type { ConnectivityPort } from './device/connectivity';
+import type { AudioPort } from './device/files/audioPort';
+import type { FilePort } from './device/files/filePort';
 import type { PushPort } from './device/push/pushPort';
 import type { SubscriptionState } from './sync/subscriptionState';
 
@@ -17,4 +19,6 @@ export interface Services {
   connectivity: ConnectivityPort;
   calls: CallPort;
   push: PushPort;
+  files: FilePort;
+  audio: AudioPort;
 }

@@ -7,6 +7,7 @@ import { createFirebaseAuthApi } from './api/firebaseAuthApi';
 import { createFirebaseFunctionsApi } from './api/firebaseFunctionsApi';
 import { createFirestoreDocumentApi } from './api/firestoreDocumentApi';
 import { createCache } from './cache/cache';
+import { createExpoAudioPort } from './device/files/createExpoAudioPort';
 import { createNetInfoConnectivity } from './device/netInfoConnectivity';
 import type { Services } from './Services';
 import { createSubscriptionState } from './sync/subscriptionState';
@@ -20,7 +21,7 @@ interface CoreSettings {
 
 type CoreServices = Pick<
   Services,
-  'auth' | 'documents' | 'functions' | 'cache' | 'subscriptionState' | 'connectivity'
+  'auth' | 'documents' | 'functions' | 'cache' | 'subscriptionState' | 'connectivity' | 'audio'
 >;
 
 /** The services that need no phone hardware. */
@@ -39,5 +40,6 @@ export function createCoreServices({
     cache,
     subscriptionState: createSubscriptionState(documents, cache),
     connectivity: createNetInfoConnectivity(),
+    audio: createExpoAudioPort(),
   };
 }

@@ -58,6 +58,7 @@ export function buildOutboxMessage(fields: Partial<OutboxMessage> = {}): OutboxM
     body: 'On its way',
     subject: null,
     template: null,
+    attachments: [],
     createdAt: Date.now(),
     ...fields,
   };

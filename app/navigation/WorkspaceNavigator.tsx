@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { ImageViewerHost } from '@/components/attachments/ImageViewerHost';
 import { CallHost } from '@/components/calls/CallHost';
 import { PushHost } from '@/components/push/PushHost';
+import { useAttachmentSync } from '@/hooks/attachments/useAttachmentSync';
 import { useConversationActionsValue } from '@/hooks/conversation/useConversationActionsValue';
 import { useOutboxFlush } from '@/hooks/workspace/useOutboxFlush';
 import { ConversationActionsContext } from '@/providers/ConversationActionsContext';
@@ -28,6 +30,7 @@ export function WorkspaceNavigator(): ReactElement {
   const syncState = useWorkspaceSync();
   const conversationActions = useConversationActionsValue();
   useOutboxFlush();
+  useAttachmentSync();
 
   return (
     <WorkspaceSyncContext value={syncState}>
@@ -35,18 +38,20 @@ export function WorkspaceNavigator(): ReactElement {
         <NavigationRoot>
           <CallHost>
             <PushHost>
-              <Stack.Navigator screenOptions={STACK_OPTIONS}>
-                <Stack.Screen name="Tabs" component={SplitViewScreen} />
-                <Stack.Screen name="Conversation" component={ConversationScreen} />
-                {renderContactRoutes()}
-                {renderCallRoutes()}
-                {renderSettingsRoutes()}
-                {isAdmin && renderChannelRoutes()}
-                {isAdmin && renderWhatsappSetupRoutes()}
-                {isAdmin && renderPhoneSetupRoutes()}
-                {isAdmin && renderTemplateRoutes()}
-                {isAdmin && renderTeamRoutes()}
-              </Stack.Navigator>
+              <ImageViewerHost>
+                <Stack.Navigator screenOptions={STACK_OPTIONS}>
+                  <Stack.Screen name="Tabs" component={SplitViewScreen} />
+                  <Stack.Screen name="Conversation" component={ConversationScreen} />
+                  {renderContactRoutes()}
+                  {renderCallRoutes()}
+                  {renderSettingsRoutes()}
+                  {isAdmin && renderChannelRoutes()}
+                  {isAdmin && renderWhatsappSetupRoutes()}
+                  {isAdmin && renderPhoneSetupRoutes()}
+                  {isAdmin && renderTemplateRoutes()}
+                  {isAdmin && renderTeamRoutes()}
+                </Stack.Navigator>
+              </ImageViewerHost>
             </PushHost>
           </CallHost>
         </NavigationRoot>

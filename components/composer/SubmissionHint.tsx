@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { TextSubmission } from '@/hooks/composer/textSubmission';
+import { formatLimitViolation } from '@/lib/formatFiles';
 
 import { Text } from '../ui/Text';
 
@@ -15,17 +16,19 @@ export function SubmissionHint({
   submission: TextSubmission;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const { error, length, maxLength } = submission;
-  const showsError = error !== null && error !== 'body_empty';
+  const { error, limitViolation, length, maxLength } = submission;
+  const contentErrorText =
+    error === null || error === 'body_empty' ? null : t(`sendErrors.${error}`);
+  const errorText = limitViolation ? formatLimitViolation(limitViolation) : contentErrorText;
   const showsCounter = length >= maxLength * COUNTER_THRESHOLD;
 
-  if (!showsError && !showsCounter) {
+  if (errorText === null && !showsCounter) {
     return null;
   }
   return (
     <View className="flex-row gap-2 px-4 pt-0.5">
       <Text aria-live="polite" variant="caption" color="error" className="flex-1">
-        {showsError && t(`sendErrors.${error}`)}
+        {errorText}
       </Text>
       {showsCounter && (
         <Text variant="caption" color={length > maxLength ? 'error' : 'muted'}>

@@ -5,12 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getContactFirstName } from '@/domain/rules/contactNames';
+import { useFilePicker } from '@/hooks/attachments/useFilePicker';
 import { prepareTextSubmission } from '@/hooks/composer/textSubmission';
 import type { ComposerState } from '@/hooks/composer/useComposer';
 
 import { SubjectField } from './SubjectField';
 import { SubmissionHint } from './SubmissionHint';
 import { TemplateSuggestions } from './TemplateSuggestions';
+import { AttachButton } from '../attachments/AttachButton';
+import { DraftAttachments } from '../attachments/DraftAttachments';
 import { IconButton } from '../ui/IconButton';
 import { TextInput } from '../ui/TextInput';
 
@@ -23,6 +26,7 @@ export function TextComposer({ composer, onOpenTemplates }: TextComposerProps): 
   const { t } = useTranslation();
   const { draft, subject, updateDraft } = composer;
   const submission = prepareTextSubmission(composer);
+  const picker = useFilePicker(composer);
   const isNote = draft.mode === 'note';
   const name = getContactFirstName(composer.details.contact);
   const replyPlaceholder =
@@ -37,14 +41,21 @@ export function TextComposer({ composer, onOpenTemplates }: TextComposerProps): 
         {subject !== null && (
           <SubjectField subject={subject} onChange={(text) => updateDraft({ subject: text })} />
         )}
+        {draft.attachments.length > 0 && (
+          <DraftAttachments
+            attachments={draft.attachments}
+            onChange={(attachments) => updateDraft({ attachments })}
+          />
+        )}
         <View className="flex-row items-end p-[3px]">
+          {!isNote && <AttachButton picker={picker} />}
           <TextInput
             multiline
             aria-label={t(isNote ? 'composer.noteLabel' : 'composer.replyLabel')}
             placeholder={isNote ? t('composer.notePlaceholder') : replyPlaceholder}
             value={draft.body}
             onChangeText={(body) => updateDraft({ body })}
-            className="max-h-36 min-h-touch flex-1 py-2.5 pl-3.5 pr-1"
+            className={`max-h-36 min-h-touch flex-1 py-2.5 pr-1 ${isNote ? 'pl-3.5' : 'pl-0'}`}
           />
           {onOpenTemplates && (
             <IconButton
@@ -58,7 +69,9 @@ export function TextComposer({ composer, onOpenTemplates }: TextComposerProps): 
             variant="solid"
             icon={ArrowUp}
             label={t(isNote ? 'composer.saveNote' : 'composer.send')}
-            disabled={submission.error !== null}
+            disabled={
+              submission.error !== null || submission.limitViolation !== null || picker.isPending
+            }
             onPress={submission.submitText}
           />
         </View>

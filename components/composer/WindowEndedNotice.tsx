@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { getContactFirstName } from '@/domain/rules/contactNames';
 import { listRecipients } from '@/domain/rules/recipients';
 import type { ComposerState } from '@/hooks/composer/useComposer';
+import { isDraftEmpty } from '@/services/cache/drafts';
 
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -30,7 +31,7 @@ export function WindowEndedNotice({
       name,
     }),
     !hasTemplates && t('composer.noApprovedTemplate'),
-    composer.draft.body.trim() !== '' && t('composer.draftKept'),
+    !isDraftEmpty({ ...composer.draft, template: null }) && t('composer.draftKept'),
   ];
 
   return (

@@ -22,10 +22,12 @@ interface BubbleProps {
   kind: BubbleKind;
   /** What a long press copies. */
   text: string;
+  /** Without it, the bubble is as wide as its content. */
+  width?: number;
   children: ReactNode;
 }
 
-export function Bubble({ kind, text, children }: BubbleProps): ReactElement {
+export function Bubble({ kind, text, width, children }: BubbleProps): ReactElement {
   const copyText = useCopyText();
 
   return (
@@ -37,6 +39,7 @@ export function Bubble({ kind, text, children }: BubbleProps): ReactElement {
         tabIndex={-1}
         onLongPress={text === '' ? undefined : () => copyText(text)}
         className={`max-w-full gap-1 rounded-bubble border px-3.5 py-2.5 active:opacity-80 ${BUBBLE_CLASS_NAMES[kind]}`}
+        style={{ width }}
       >
         {children}
       </Pressable>

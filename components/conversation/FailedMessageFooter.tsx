@@ -32,6 +32,7 @@ export function FailedMessageFooter({
     composerControls.current?.restoreDraft({
       ...createEmptyDraft('reply'),
       body: message.body,
+      attachments: message.attachments,
       recipient,
     });
   }

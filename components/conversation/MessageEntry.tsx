@@ -15,6 +15,11 @@ import { FailedMessageFooter } from './FailedMessageFooter';
 import { MessageContentView } from './MessageContentView';
 import { MessageFooter } from './MessageFooter';
 import { OutboxFooter } from './OutboxFooter';
+import {
+  hasThumbnail,
+  MessageAttachments,
+  PHOTO_BUBBLE_WIDTH,
+} from '../attachments/MessageAttachments';
 import { Text } from '../ui/Text';
 
 interface MessageEntryProps {
@@ -32,6 +37,9 @@ export function MessageEntry({
 }: MessageEntryProps): ReactElement {
   const { t } = useTranslation();
   const { direction: kind, subject, body, content, quotedMessage, reaction, template } = message;
+  // A WhatsApp text is the caption beneath its file, whereas the files of an e-mail follow its text.
+  const isWhatsapp = message.channel === 'whatsapp';
+  const isPhoto = isWhatsapp && message.attachments.some(hasThumbnail);
 
   function renderFooter(): ReactElement | null {
     if (outboxRow !== null) {
@@ -45,7 +53,7 @@ export function MessageEntry({
 
   return (
     <View>
-      <Bubble kind={kind} text={body}>
+      <Bubble kind={kind} text={body} width={isPhoto ? PHOTO_BUBBLE_WIDTH : undefined}>
         {template && (
           <BubbleLabel
             kind={kind}
@@ -69,8 +77,14 @@ export function MessageEntry({
           </Text>
         )}
         {content && <MessageContentView content={content} />}
+        {isWhatsapp && (
+          <MessageAttachments message={message} isAtTop={!quotedMessage} isAtBottom={body === ''} />
+        )}
         {body !== '' && (
           <BubbleText kind={kind} text={body} quoteStartIndex={message.quoteStartIndex} />
+        )}
+        {!isWhatsapp && (
+          <MessageAttachments message={message} isAtTop={!subject && body === ''} isAtBottom />
         )}
       </Bubble>
       {reaction !== null && reaction.emoji !== '' && (

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { useCancelSend } from '@/hooks/conversation/useCancelSend';
 import type { OutboxRow } from '@/services/cache/outbox';
+import { useAttachmentStore } from '@/stores/attachmentStore';
 
 import { SendFailure } from './SendFailure';
 import { Chip } from '../ui/Chip';
@@ -19,6 +20,7 @@ export function OutboxFooter({ outboxRow }: { outboxRow: OutboxRow }): ReactElem
   const cancelSend = useCancelSend();
   const { item, attemptCount, refusal } = outboxRow;
   const channel = item.type === 'message' ? item.recipient.channel : null;
+  const percent = useAttachmentStore((state) => state.uploadPercentByMessageId.get(item.id));
 
   if (refusal !== null) {
     return (
@@ -37,7 +39,9 @@ export function OutboxFooter({ outboxRow }: { outboxRow: OutboxRow }): ReactElem
     <View className="flex-row items-center justify-end gap-1 px-1 pt-1">
       {channel && <Icon icon={channel} size={13} color={channel} />}
       <Text variant="label" weight="regular" color="muted">
-        {t('conversation.messageStatus.queued')}
+        {percent === undefined
+          ? t('conversation.messageStatus.queued')
+          : t('attachments.uploading', { percent })}
       </Text>
       <Icon icon={Clock} size={13} color="muted" />
       {attemptCount === 0 && (

@@ -52,14 +52,14 @@ function describeSnippet(row: InboxRow, { t, agentId, agentNames }: RowContext):
   if (row.draftText !== null && unreadCount === 0) {
     return {
       prefix: { text: t('inbox.row.draft'), color: 'warning' },
-      text: createSnippet(row.draftText),
+      text: createSnippet(row.draftText) || t('attachments.attachment'),
       color,
     };
   }
   if (row.outboxText !== null) {
     return {
       prefix: { text: t('conversation.messageStatus.queued'), color },
-      text: createSnippet(row.outboxText),
+      text: createSnippet(row.outboxText) || t('attachments.attachment'),
       color,
     };
   }

@@ -4,6 +4,9 @@ import { idSchema } from './common';
 
 export const MAX_ATTACHMENT_BYTES = 25 * 1024 * 1024;
 
+/** The image formats that the timeline shows. Any other appears as a file. */
+export const THUMBNAIL_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
+
 export const attachmentSchema = z.object({
   id: idSchema,
   kind: z.enum(['image', 'video', 'audio', 'document']),
@@ -21,6 +24,10 @@ export const attachmentVariantSchema = z.enum(['original', 'thumbnail']);
 
 export type Attachment = z.infer<typeof attachmentSchema>;
 export type AttachmentVariant = z.infer<typeof attachmentVariantSchema>;
+
+export function getAspectRatio({ thumbnail }: Attachment): number {
+  return thumbnail === null ? 1 : thumbnail.width / thumbnail.height;
+}
 
 export function getAttachmentKind(mimeType: string): Attachment['kind'] {
   const [mediaType] = mimeType.toLowerCase().split('/');

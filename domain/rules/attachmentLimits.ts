@@ -1,10 +1,22 @@
 import { MAX_ATTACHMENT_BYTES, type Attachment } from '../models/attachment';
 import type { TextChannelType } from '../models/common';
 
+type SizedFile = Pick<Attachment, 'mimeType' | 'sizeBytes'>;
+
+export type LimitViolation<File> =
+  | { type: 'file_size'; file: File; sizeBytes: number; maxBytes: number }
+  | { type: 'total_size'; sizeBytes: number; maxBytes: number }
+  | { type: 'file_count' };
+
 const MEGABYTE = 1024 * 1024;
 
+export const MAX_REPLY_FILE_COUNT = 10;
+
 /** WhatsApp carries one file per message, so the composer sends several files as several messages. */
-export const MAX_ATTACHMENT_COUNT: Record<TextChannelType, number> = { whatsapp: 1, email: 10 };
+export const MAX_ATTACHMENT_COUNT: Record<TextChannelType, number> = {
+  whatsapp: 1,
+  email: MAX_REPLY_FILE_COUNT,
+};
 
 const WHATSAPP_MEDIA_TYPES = new Map<string, Attachment['kind']>([
   ['image/jpeg', 'image'],
@@ -36,14 +48,28 @@ export function getMaxAttachmentBytes(channel: TextChannelType, mimeType: string
     : MAX_ATTACHMENT_BYTES;
 }
 
-/** Checks each file against its channel's limit, and their sum against `MAX_ATTACHMENT_BYTES`. */
-export function exceedsAttachmentLimit(
+export function getTotalBytes(files: SizedFile[]): number {
+  return files.reduce((sum, file) => sum + (file.sizeBytes ?? 0), 0);
+}
+
+/** Checks the files of one reply. Their sum counts only for e-mail, where they share a message. */
+export function findLimitViolation<File extends SizedFile>(
   channel: TextChannelType,
-  files: Pick<Attachment, 'mimeType' | 'sizeBytes'>[],
-): boolean {
-  const totalBytes = files.reduce((sum, file) => sum + (file.sizeBytes ?? 0), 0);
-  return (
-    totalBytes > MAX_ATTACHMENT_BYTES ||
-    files.some((file) => (file.sizeBytes ?? 0) > getMaxAttachmentBytes(channel, file.mimeType))
-  );
+  files: File[],
+): LimitViolation<File> | null {
+  for (const file of files) {
+    const maxBytes = getMaxAttachmentBytes(channel, file.mimeType);
+    if (file.sizeBytes !== null && file.sizeBytes > maxBytes) {
+      return { type: 'file_size', file, sizeBytes: file.sizeBytes, maxBytes };
+    }
+  }
+  const sizeBytes = getTotalBytes(files);
+  if (channel === 'email' && sizeBytes > MAX_ATTACHMENT_BYTES) {
+    return { type: 'total_size', sizeBytes, maxBytes: MAX_ATTACHMENT_BYTES };
+  }
+  return files.length > MAX_REPLY_FILE_COUNT ? { type: 'file_count' } : null;
+}
+
+export function exceedsAttachmentLimit(channel: TextChannelType, files: SizedFile[]): boolean {
+  return findLimitViolation(channel, files) !== null;
 }

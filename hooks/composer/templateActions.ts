@@ -45,14 +45,17 @@ export function applyTemplate(
     return;
   }
   composer.sendDraft(
-    {
-      type: 'message',
-      contactId: details.contact.id,
-      recipient,
-      body,
-      subject: null,
-      template: { id: template.id, name: template.name, parameters },
-    },
+    [
+      {
+        type: 'message',
+        contactId: details.contact.id,
+        recipient,
+        body,
+        subject: null,
+        template: { id: template.id, name: template.name, parameters },
+        attachments: [],
+      },
+    ],
     { ...draft, template: null },
   );
 }

@@ -1,6 +1,9 @@
+import type { Attachment } from '@/domain/models/attachment';
 import type { SendError } from '@/domain/models/message';
 import { MAX_NOTE_LENGTH } from '@/domain/models/note';
+import { findLimitViolation, type LimitViolation } from '@/domain/rules/attachmentLimits';
 import { countCharacters, findContentError, getMaxBodyLength } from '@/domain/rules/sendValidation';
+import { splitReply } from '@/domain/rules/splitReply';
 import { createEmptyDraft } from '@/services/cache/drafts';
 
 import type { ComposerState } from './useComposer';
@@ -8,6 +11,8 @@ import type { ComposerState } from './useComposer';
 export interface TextSubmission {
   /** Why Send is disabled. */
   error: SendError | null;
+  /** Also disables Send, and is the more exact reason. */
+  limitViolation: LimitViolation<Attachment> | null;
   length: number;
   maxLength: number;
   submitText: () => void;
@@ -18,9 +23,10 @@ function prepareNote({ draft, sendDraft }: ComposerState): TextSubmission {
   const emptyError = body === '' ? 'body_empty' : null;
   return {
     error: body.length > MAX_NOTE_LENGTH ? 'body_too_long' : emptyError,
+    limitViolation: null,
     length: body.length,
     maxLength: MAX_NOTE_LENGTH,
-    submitText: () => sendDraft({ type: 'note', body }, createEmptyDraft('note')),
+    submitText: () => sendDraft([{ type: 'note', body }], createEmptyDraft('note')),
   };
 }
 
@@ -30,15 +36,24 @@ export function prepareTextSubmission(composer: ComposerState): TextSubmission {
   if (draft.mode === 'note' || recipient === null) {
     return prepareNote(composer);
   }
-  const content = { recipient, subject, body: draft.body.trim(), template: null };
+  const { channel } = recipient;
+  const body = draft.body.trim();
+  const sharedFields = {
+    type: 'message',
+    contactId: details.contact.id,
+    recipient,
+    subject,
+    template: null,
+  } as const;
+  const messages = splitReply(channel, { body, attachments: draft.attachments }).map((part) => ({
+    ...sharedFields,
+    ...part,
+  }));
   return {
-    error: findContentError({ ...content, attachments: [] }),
-    length: countCharacters(content.body),
-    maxLength: getMaxBodyLength(recipient.channel, []),
-    submitText: () =>
-      sendDraft(
-        { ...content, type: 'message', contactId: details.contact.id },
-        createEmptyDraft('reply'),
-      ),
+    error: messages.map(findContentError).find((error) => error !== null) ?? null,
+    limitViolation: findLimitViolation(channel, draft.attachments),
+    length: countCharacters(body),
+    maxLength: getMaxBodyLength(channel, []),
+    submitText: () => sendDraft(messages, createEmptyDraft('reply')),
   };
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import type { Attachment } from '@/domain/models/attachment';
 import type { Recipient } from '@/domain/models/conversation';
 import { getDefaultRecipient, isSameRecipient, listRecipients } from '@/domain/rules/recipients';
 import { createReplySubject } from '@/domain/rules/replySubject';
@@ -28,13 +29,19 @@ export interface ComposerState extends ReplyRules {
   setMode: (mode: ComposerMode) => void;
   selectRecipient: (recipient: Recipient) => void;
   updateDraft: (changes: Partial<Draft>) => void;
-  /** Appends the text of a cancelled or failed message to the draft of its mode. */
+  /** Adds to the reply draft, also if the agent has switched to a note in the meantime. */
+  addAttachments: (attachments: Attachment[]) => void;
+  /** Appends the text and files of a cancelled or failed message to the draft of its mode. */
   restoreDraft: (draft: Draft) => void;
-  sendDraft: (content: OutboxContent, remainingDraft: Draft) => void;
+  sendDraft: (contents: OutboxContent[], remainingDraft: Draft) => void;
 }
 
 export function appendParagraph(text: string, paragraph: string): string {
   return [text.trim(), paragraph].filter((part) => part !== '').join('\n\n');
+}
+
+function mergeAttachments(current: Attachment[], added: Attachment[]): Attachment[] {
+  return [...new Map([...current, ...added].map((file) => [file.id, file])).values()];
 }
 
 /** The first of `candidates` that the contact still has, or else the default. */
@@ -94,13 +101,24 @@ export function useComposer({
         reportIdle();
       }
     },
+    addAttachments(added) {
+      saveDraft({
+        ...drafts.reply,
+        recipient,
+        attachments: [...drafts.reply.attachments, ...added],
+      });
+    },
     restoreDraft(restored) {
       const current = drafts[restored.mode];
       setMode(restored.mode);
-      saveDraft({ ...restored, body: appendParagraph(current.body, restored.body) });
+      saveDraft({
+        ...restored,
+        body: appendParagraph(current.body, restored.body),
+        attachments: mergeAttachments(current.attachments, restored.attachments),
+      });
     },
-    sendDraft(content, remainingDraft) {
-      sendDraft(content, remainingDraft);
+    sendDraft(contents, remainingDraft) {
+      sendDraft(contents, remainingDraft);
       reportIdle();
     },
   };

@@ -13,23 +13,26 @@ type GeneratedField = 'id' | 'conversationId' | 'createdAt';
 
 export type OutboxContent = Omit<OutboxMessage, GeneratedField> | Omit<OutboxNote, GeneratedField>;
 
-/** Returns a function that moves `content` from the draft to the outbox, leaving `remainingDraft`. */
+/** Returns a function that moves `contents` from the draft to the outbox, leaving `remainingDraft`. */
 export function useSendDraft(
   conversationId: string,
   { drafts, showDraft }: DraftState,
-): (content: OutboxContent, remainingDraft: Draft) => void {
+): (contents: OutboxContent[], remainingDraft: Draft) => void {
   const { cache } = useServices();
   // Two taps within one render share this id, so the second adds nothing.
   const [id, setId] = useState(randomUUID);
 
-  return (content, remainingDraft) => {
+  return (contents, remainingDraft) => {
     const sentDraft = drafts[remainingDraft.mode];
     playHaptic('send');
     setId(randomUUID());
     showDraft(remainingDraft);
     cache
       .write(['outbox', 'drafts'], async (database) => {
-        await addOutboxItem(database, { ...content, id, conversationId, createdAt: Date.now() });
+        for (const [index, content] of contents.entries()) {
+          const fields = { id: `${id}-${index}`, conversationId, createdAt: Date.now() };
+          await addOutboxItem(database, { ...content, ...fields });
+        }
         await writeDraft(database, conversationId, remainingDraft);
       })
       .catch((error: unknown) => {

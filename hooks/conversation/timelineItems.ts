@@ -30,6 +30,7 @@ function toTimelineEntry({ item, refusal }: OutboxRow, author: Agent): TimelineE
     direction: 'outbound',
     subject: item.subject,
     template: item.template,
+    attachments: item.attachments,
     authorAgentId: author.id,
     status: refusal === null ? 'queued' : 'failed',
     error: refusal,

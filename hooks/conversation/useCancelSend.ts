@@ -11,8 +11,9 @@ function toDraft(item: OutboxItem): Draft {
   if (item.type === 'note') {
     return { ...createEmptyDraft('note'), body: item.body };
   }
-  const { recipient, subject, template } = item;
-  return { mode: 'reply', body: template === null ? item.body : '', recipient, subject, template };
+  const { recipient, subject, template, attachments } = item;
+  const body = template === null ? item.body : '';
+  return { mode: 'reply', body, recipient, subject, template, attachments };
 }
 
 /** Returns a function that takes an unsent item out of the outbox and back into the composer. */

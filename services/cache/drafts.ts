@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { attachmentSchema } from '@/domain/models/attachment';
 import { recipientSchema } from '@/domain/models/conversation';
 import { messageTemplateSchema } from '@/domain/models/message';
 
@@ -14,17 +15,18 @@ export const draftSchema = z.object({
   subject: z.string().nullable(),
   /** A template whose placeholders the agent is filling in. */
   template: messageTemplateSchema.nullable(),
+  attachments: z.array(attachmentSchema).default([]),
 });
 
 export type Draft = z.infer<typeof draftSchema>;
 export type ComposerMode = Draft['mode'];
 
 export function createEmptyDraft(mode: ComposerMode): Draft {
-  return { mode, body: '', recipient: null, subject: null, template: null };
+  return { mode, body: '', recipient: null, subject: null, template: null, attachments: [] };
 }
 
 export function isDraftEmpty(draft: Draft): boolean {
-  return draft.body.trim() === '' && draft.template === null;
+  return draft.body.trim() === '' && draft.template === null && draft.attachments.length === 0;
 }
 
 export async function readDrafts(

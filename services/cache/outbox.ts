@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { sendMessageContract } from '@/domain/callables/messages';
+import { attachmentSchema } from '@/domain/models/attachment';
 import { epochMsSchema, idSchema } from '@/domain/models/common';
 import { sendErrorSchema, type SendError } from '@/domain/models/message';
 
@@ -13,9 +14,13 @@ const outboxFields = {
   createdAt: epochMsSchema,
 };
 
-const outboxMessageSchema = sendMessageContract.requestSchema
+export const outboxMessageSchema = sendMessageContract.requestSchema
   .pick({ contactId: true, recipient: true, subject: true, template: true })
-  .extend({ ...outboxFields, type: z.literal('message') });
+  .extend({
+    ...outboxFields,
+    type: z.literal('message'),
+    attachments: z.array(attachmentSchema).default([]),
+  });
 
 const outboxNoteSchema = z.object({ ...outboxFields, type: z.literal('note') });
 
@@ -38,6 +43,13 @@ export type OutboxStatus = z.infer<typeof outboxStatusSchema>;
 
 const ROW_COLUMNS = 'data AS item, attempt_count AS attemptCount, refusal';
 
+/** The SQL condition for a message with files, until `markMessageUploaded` has run for it. */
+export const NEEDS_UPLOAD = `(data -> '$.attachments[0]' NOT NULL AND data -> '$.isUploaded' IS NULL)`;
+
+/** The SQL condition for the oldest waiting item of a conversation, once it can be sent. */
+const IS_NEXT_TO_SEND = `NOT ${NEEDS_UPLOAD} AND sequence IN
+  (SELECT min(sequence) FROM outbox WHERE refusal IS NULL GROUP BY conversation_id)`;
+
 /** Adding the same id again, as a double tap on Send does, changes nothing. */
 export async function addOutboxItem(database: Database, item: OutboxItem): Promise<void> {
   await database.runAsync(
@@ -55,7 +67,7 @@ export function readOutboxRows(
 }
 
 export async function readWaitingConversationIds(database: Database): Promise<string[]> {
-  const sql = 'SELECT DISTINCT conversation_id AS id FROM outbox WHERE refusal IS NULL';
+  const sql = `SELECT conversation_id AS id FROM outbox WHERE ${IS_NEXT_TO_SEND}`;
   const rows = await selectRows(database, z.object({ id: z.string() }), sql);
   return rows.map(({ id }) => id);
 }
@@ -68,7 +80,7 @@ export async function claimNextOutboxRow(
   const [row] = await selectRows(
     database,
     outboxRowSchema,
-    `SELECT ${ROW_COLUMNS} FROM outbox WHERE conversation_id = ? AND refusal IS NULL ORDER BY sequence LIMIT 1`,
+    `SELECT ${ROW_COLUMNS} FROM outbox WHERE conversation_id = ? AND ${IS_NEXT_TO_SEND}`,
     [conversationId],
   );
   if (row === undefined) {

@@ -1,5 +1,6 @@
 import { logError } from '@/lib/logError';
 
+import { deleteAllFiles } from '../attachments/localFiles';
 import { clearTables, TABLES } from '../cache/cache';
 import type { Services } from '../Services';
 
@@ -8,4 +9,5 @@ export async function clearDeviceData(services: Services): Promise<void> {
   // Not awaited: on Android it is a network request.
   services.push.unregister().catch((error) => logError('Push unregistration failed', error));
   await clearTables(services.cache, TABLES);
+  await deleteAllFiles(services.files);
 }

@@ -34,7 +34,7 @@ async function sendOutboxMessage(
     body,
     subject,
     template,
-    attachmentIds: [],
+    attachmentIds: item.attachments.map((attachment) => attachment.id),
   });
   return {
     isFinished: message.status !== 'queued',

@@ -1,8 +1,10 @@
 import { FakePushPort } from '@/dev/fakes/FakePushPort';
 import { createSubscriptionState } from '@/services/sync/subscriptionState';
 
+import { FakeAudioPort } from './FakeAudioPort';
 import { FakeAuthApi } from './FakeAuthApi';
 import { FakeDocumentApi } from './FakeDocumentApi';
+import { FakeFilePort } from './FakeFilePort';
 import { FakeFunctionsApi } from './FakeFunctionsApi';
 import { FakeNetwork } from './FakeNetwork';
 import { createTestCallPort } from './testCallPort';
@@ -21,5 +23,7 @@ export function createTestServices(cache = createTestCache()) {
     subscriptionState: createSubscriptionState(documents, cache),
     calls: createTestCallPort(),
     push: new FakePushPort(),
+    files: new FakeFilePort(connectivity),
+    audio: new FakeAudioPort(),
   };
 }

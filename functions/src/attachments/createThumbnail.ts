@@ -1,7 +1,8 @@
 import * as logger from 'firebase-functions/logger';
 
+import { THUMBNAIL_MIME_TYPES } from '@/domain/models/attachment';
+
 const THUMBNAIL_EDGE_PIXELS = 720;
-const THUMBNAIL_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
 
 export interface Thumbnail {
   bytes: Buffer;
