@@ -13,6 +13,7 @@ export function formatFileSize(sizeBytes: number): string {
     : i18n.t('attachments.megabytes', { size: Math.ceil((kilobytes * 10) / 1024) / 10 });
 }
 
+/** A file past 25 MB never enters a draft, so `file_size` always means one of WhatsApp's limits. */
 export function formatLimitViolation(violation: LimitViolation<Attachment>): string {
   if (violation.type === 'file_count') {
     return i18n.t('attachments.limit.file_count', { maxCount: MAX_REPLY_FILE_COUNT });

@@ -4,13 +4,16 @@ import { readFile } from 'node:fs/promises';
 import { expect, test, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import { createDemoFile } from '@/dev/seed/demo/demoFiles';
 import { listSentMails } from '@/dev/simulators/mail/mailSimulatorClient';
 import { whatsappSimulator } from '@/dev/simulators/whatsapp/whatsappSimulator';
 
-import { createEmailWorkspace, receiveEmail } from '../support/backend/email';
+import { createEmailWorkspace } from '../support/backend/email';
 import { createWhatsappWorkspace, receiveWhatsapp } from '../support/backend/whatsapp';
 import { signIn } from '../support/e2e/app';
-import { createTestAudio, createTestImage } from '../support/mediaFiles';
+import { getTimeline, openConversation, sendReply } from '../support/e2e/conversation';
+import { receiveEmail } from '../support/e2e/inboundEmail';
+import { createTestImage } from '../support/mediaFiles';
 
 const PDF_FILE = {
   fileName: 'Rückgabe & Größe #7.pdf',
@@ -36,19 +39,19 @@ test('receives a photo and a voice note on WhatsApp, and answers with a photo an
   const workspace = await createWhatsappWorkspace();
   const { account } = workspace;
   await receiveWhatsapp(workspace, {
-    profileName: 'Mara Keller',
     file: {
       mimeType: 'image/jpeg',
       base64: (await createTestImage(1440, 1080)).toString('base64'),
     },
   });
+  const voiceNote = await createDemoFile('voice-message.wav');
   // The browser recognizes the audio format by its content.
   await receiveWhatsapp(workspace, {
     text: undefined,
-    file: { mimeType: 'audio/ogg', base64: createTestAudio(18).toString('base64') },
+    file: { mimeType: 'audio/ogg', base64: voiceNote.bytes.toString('base64') },
   });
   await signIn(page, workspace.agent);
-  await getButton(page, /Mara Keller/).click();
+  await openConversation(page);
 
   await expect(getButton(page, /^Photo /).locator('img')).toHaveJSProperty('naturalWidth', 720);
   await getButton(page, /^Photo /).click();
@@ -70,8 +73,7 @@ test('receives a photo and a voice note on WhatsApp, and answers with a photo an
   };
   await attachFile(page, 'Photos and videos', photo);
   await attachFile(page, 'Files', PDF_FILE);
-  await page.getByRole('textbox', { name: 'Reply' }).fill('Your replacement');
-  await getButton(page, 'Send').click();
+  await sendReply(page, 'Your replacement');
 
   await expect
     .poll(() => whatsappSimulator.listSentMessages(account))
@@ -95,7 +97,7 @@ test('opens the PDF of an e-mail, and sends one that was queued offline before a
   const workspace = await createEmailWorkspace();
   await receiveEmail(workspace, { attachments: [PDF_FILE] });
   await signIn(page, workspace.agent);
-  await getButton(page, /^mara@example\.test/).click();
+  await openConversation(page, /^mara@example\.test/);
 
   const download = page.waitForEvent('download');
   await getButton(page, /^Rückgabe/).click();
@@ -104,7 +106,7 @@ test('opens the PDF of an e-mail, and sends one that was queued offline before a
   await context.setOffline(true);
   await attachFile(page, 'Files', PDF_FILE);
   await getButton(page, 'Send').click();
-  await expect(page.getByRole('log').getByText('Queued')).toBeVisible();
+  await expect(getTimeline(page).getByText('Queued')).toBeVisible();
   await page.goto('about:blank');
   await context.setOffline(false);
   await page.goto('/');

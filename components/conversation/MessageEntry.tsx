@@ -16,7 +16,7 @@ import { MessageContentView } from './MessageContentView';
 import { MessageFooter } from './MessageFooter';
 import { OutboxFooter } from './OutboxFooter';
 import {
-  hasThumbnail,
+  findBubblePhoto,
   MessageAttachments,
   PHOTO_BUBBLE_WIDTH,
 } from '../attachments/MessageAttachments';
@@ -39,7 +39,7 @@ export function MessageEntry({
   const { direction: kind, subject, body, content, quotedMessage, reaction, template } = message;
   // A WhatsApp text is the caption beneath its file, whereas the files of an e-mail follow its text.
   const isWhatsapp = message.channel === 'whatsapp';
-  const isPhoto = isWhatsapp && message.attachments.some(hasThumbnail);
+  const isPhoto = findBubblePhoto(message) !== undefined;
 
   function renderFooter(): ReactElement | null {
     if (outboxRow !== null) {
@@ -77,15 +77,11 @@ export function MessageEntry({
           </Text>
         )}
         {content && <MessageContentView content={content} />}
-        {isWhatsapp && (
-          <MessageAttachments message={message} isAtTop={!quotedMessage} isAtBottom={body === ''} />
-        )}
+        {isWhatsapp && <MessageAttachments message={message} />}
         {body !== '' && (
           <BubbleText kind={kind} text={body} quoteStartIndex={message.quoteStartIndex} />
         )}
-        {!isWhatsapp && (
-          <MessageAttachments message={message} isAtTop={!subject && body === ''} isAtBottom />
-        )}
+        {!isWhatsapp && <MessageAttachments message={message} />}
       </Bubble>
       {reaction !== null && reaction.emoji !== '' && (
         <View

@@ -53,7 +53,9 @@ export function useFilePicker({ draft, recipient, addAttachments }: ComposerStat
     meta: { hasInlineError: true },
     // A mutation calls the callbacks of the latest render, so text typed in the meantime is kept.
     onSuccess({ attachments, refusalTexts }) {
-      addAttachments(attachments);
+      if (attachments.length > 0) {
+        addAttachments(attachments);
+      }
       if (refusalTexts.length > 0) {
         showToast({ tone: 'error', message: refusalTexts.join('\n') });
       }

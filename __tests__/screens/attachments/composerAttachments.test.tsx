@@ -132,7 +132,7 @@ describe('refusals', () => {
       sizeBytes: 16 * MEGABYTE + 1,
     });
 
-    expect(screen.getByText(/boots\.mp4 has 16\.1 MB.* up to 16 MB/)).toBeVisible();
+    expect(screen.getByText(/boots\.mp4 is 16\.1 MB.* up to 16 MB/)).toBeVisible();
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
