@@ -1,5 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { connectEmailChannelContract, portField } from '@/domain/callables/channels';
 import type { Channel } from '@/domain/models/channel';

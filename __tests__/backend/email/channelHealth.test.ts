@@ -5,10 +5,13 @@ import { pollMailbox } from '@/functions/src/channels/email/polling/pollMailbox'
 
 import {
   createEmailWorkspace,
+  deleteTestMailboxes,
   getEmailChannel,
   receiveEmail,
   sendEmailReply,
 } from '../../support/backend/email';
+
+afterEach(deleteTestMailboxes);
 
 const CONNECTED = { state: 'connected', lastError: null };
 

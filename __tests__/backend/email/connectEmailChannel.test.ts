@@ -16,6 +16,7 @@ import { getChannels } from '@/functions/src/core/collections';
 import { buildRefusal, callFunction } from '../../support/backend/callables';
 import {
   createEmailWorkspace,
+  deleteTestMailboxes,
   getEmailChannel,
   receiveEmail,
   type EmailWorkspace,
@@ -23,6 +24,8 @@ import {
 import { listMessages } from '../../support/backend/records';
 import { createTestWorkspace } from '../../support/backend/workspaces';
 import { buildMime } from '../../support/mime';
+
+afterEach(deleteTestMailboxes);
 
 function editConnection({ admin, account }: EmailWorkspace, changes) {
   return callFunction(connectEmailChannel, admin, {

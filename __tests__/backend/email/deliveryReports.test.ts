@@ -4,10 +4,17 @@ import { pollMailbox } from '@/functions/src/channels/email/polling/pollMailbox'
 import { retryMessage } from '@/functions/src/messages/retryMessage';
 
 import { callFunction } from '../../support/backend/callables';
-import { createAnsweredEmail, receiveRawEmails, sendEmailReply } from '../../support/backend/email';
+import {
+  createAnsweredEmail,
+  deleteTestMailboxes,
+  receiveRawEmails,
+  sendEmailReply,
+} from '../../support/backend/email';
 import { listContacts, listMessages } from '../../support/backend/records';
 import { CUSTOMER_EMAIL } from '../../support/customers';
 import { buildMime } from '../../support/mime';
+
+afterEach(deleteTestMailboxes);
 
 const NOTICE = { content: { noticeType: 'email_undeliverable' } };
 

@@ -10,6 +10,7 @@ import { getReceipts } from '@/functions/src/routing/receipts';
 import {
   createAnsweredEmail,
   createEmailWorkspace,
+  deleteTestMailboxes,
   receiveEmail,
   receiveRawEmails,
   sendEmailReply,
@@ -17,6 +18,8 @@ import {
 import { listContacts, listConversations, listMessages } from '../../support/backend/records';
 import { CUSTOMER_EMAIL } from '../../support/customers';
 import { buildMime } from '../../support/mime';
+
+afterEach(deleteTestMailboxes);
 
 it('creates a contact and an open conversation for an unknown address', async () => {
   const workspace = await createEmailWorkspace();

@@ -12,12 +12,15 @@ import { sendPlainEmail } from '@/functions/src/channels/email/sendPlainEmail';
 import {
   createAnsweredEmail,
   createEmailWorkspace,
+  deleteTestMailboxes,
   receiveEmail,
   sendEmailReply,
   type EmailWorkspace,
 } from '../../support/backend/email';
 import { CUSTOMER_EMAIL } from '../../support/customers';
 import { buildEmailDraft } from '../../support/mime';
+
+afterEach(deleteTestMailboxes);
 
 describe('sendMessage', () => {
   it('sends a reply with threading headers and a request for delivery reports', async () => {

@@ -19,12 +19,19 @@ import { firestore } from '@/functions/src/core/firebaseAdmin';
 import { getIdentityReference } from '@/functions/src/routing/identityIndex';
 
 import { callFunction } from '../../support/backend/callables';
-import { createEmailWorkspace, receiveEmail, receiveRawEmails } from '../../support/backend/email';
+import {
+  createEmailWorkspace,
+  deleteTestMailboxes,
+  receiveEmail,
+  receiveRawEmails,
+} from '../../support/backend/email';
 import { listConversations, listMessages } from '../../support/backend/records';
 import { createTestWorkspace } from '../../support/backend/workspaces';
 import { CUSTOMER_EMAIL } from '../../support/customers';
 import { buildMime } from '../../support/mime';
 import { waitUntil } from '../../support/waitUntil';
+
+afterEach(deleteTestMailboxes);
 
 async function listBodies(workspace: { id: string }) {
   return (await listMessages(workspace)).map((message) => message.body);

@@ -9,6 +9,7 @@ import {
 } from '@/dev/simulators/mail/mailSimulatorClient';
 import type { SendMessageRequest } from '@/domain/callables/messages';
 import type { Workspace } from '@/domain/models/workspace';
+import { getMailboxReference } from '@/functions/src/channels/email/polling/mailboxState';
 import { pollMailbox } from '@/functions/src/channels/email/polling/pollMailbox';
 import { getChannels } from '@/functions/src/core/collections';
 import { sendMessage } from '@/functions/src/messages/sendMessage';
@@ -18,10 +19,20 @@ import { callFunction } from './callables';
 import { listContacts } from './records';
 import { createTestWorkspace } from './workspaces';
 
+const workspaceIds: string[] = [];
+
+/** Keeps the mailboxes of finished tests, and their faults, from slowing a later `pollMailboxes`. */
+export async function deleteTestMailboxes() {
+  await Promise.all(
+    workspaceIds.splice(0).map((workspaceId) => getMailboxReference(workspaceId).delete()),
+  );
+}
+
 /** A workspace whose e-mail channel is connected to the simulated mailbox `address`. */
 export async function createEmailWorkspace(fields: Partial<Workspace> = {}) {
   const workspace = await createTestWorkspace(fields);
   const account = await connectEmailChannel(workspace.id);
+  workspaceIds.push(workspace.id);
   return { ...workspace, account, address: account.address };
 }
 

@@ -56,6 +56,8 @@ describe('text', () => {
   });
 
   it.each([
+    ['CR line ends', 'From: a@b.test\rSubject: Hi\r\rOne\rTwo', 'One\nTwo'],
+    ['a quoted header but none of its own', 'Yes\nFrom: Shop\n\nBlue?', 'Yes\nFrom: Shop\n\nBlue?'],
     ['no header', 'Hello\n\nParcel missing', 'Hello\n\nParcel missing'],
     ['no boundary line', buildMime({ 'Content-Type': 'multipart/mixed; boundary=x' }, 'Hi'), 'Hi'],
   ])('keeps the text of a mail with %s', async (_fault, source, expectedText) => {

@@ -1,12 +1,12 @@
 import { disconnectChannelContract } from '@/domain/callables/channels';
 
 import { getChannelSecretReference } from './channelSecrets';
-import { getMailboxReference } from './email/polling/mailboxState';
 import { requireAdmin } from '../core/authorization';
 import { getChannels } from '../core/collections';
 import { defineCallable } from '../core/defineCallable';
 import { addUpdate, findDocument } from '../core/documents';
 import { firestore } from '../core/firebaseAdmin';
+import { getMailboxReference } from './email/polling/mailboxState';
 
 /** The address and settings stay for a later reconnection, as does the operator's number assignment. */
 export const disconnectChannel = defineCallable({

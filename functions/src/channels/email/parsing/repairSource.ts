@@ -20,6 +20,10 @@ function foldMalformedLines(lines: string[], lastFieldIndex: number): string[] {
 /** Corrects the faults of hand-built mail, as from a web form's script, that would hide content. */
 export function repairSource(source: Buffer): Buffer {
   const header = sliceHeader(source);
+  if (/^[^\r\n]*\r[\w-]+:/.test(header)) {
+    // Classic Mac OS ends lines with CR alone.
+    return repairSource(Buffer.from(source.toString('latin1').replace(/\r\n?/g, '\r\n'), 'latin1'));
+  }
   const lines = header.split('\n');
   const lastFieldIndex = lines.findLastIndex((line) => KNOWN_FIELD_PATTERN.test(line));
   const hasHeader = lastFieldIndex !== -1 && /^(From |.*:)/.test(header);
