@@ -1,6 +1,5 @@
-import * as logger from 'firebase-functions/logger';
-
 import { THUMBNAIL_MIME_TYPES } from '@/domain/models/attachment';
+import * as logger from 'firebase-functions/logger';
 
 const THUMBNAIL_EDGE_PIXELS = 720;
 

@@ -1,3 +1,4 @@
+import { AppError } from '@/domain/errors';
 import type { Response } from 'express';
 import { FirebaseAuthError, getAuth } from 'firebase-admin/auth';
 import {
@@ -7,8 +8,6 @@ import {
   type Request,
 } from 'firebase-functions/https';
 import { z } from 'zod';
-
-import { AppError } from '@/domain/errors';
 
 import { requireMember, type Member, type User } from '../core/authorization';
 import { adminApp } from '../core/firebaseAdmin';

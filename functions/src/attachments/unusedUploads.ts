@@ -1,10 +1,9 @@
+import { epochMsSchema, idSchema } from '@/domain/models/common';
+import { getWorkspacePath } from '@/domain/paths';
 import { milliseconds } from 'date-fns/milliseconds';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { z } from 'zod';
-
-import { epochMsSchema, idSchema } from '@/domain/models/common';
-import { getWorkspacePath } from '@/domain/paths';
 
 import { getAttachmentRecordReference } from './attachmentStore';
 import { attachmentStore } from './firestoreAttachmentStore';

@@ -1,6 +1,3 @@
-import type { CollectionReference } from 'firebase-admin/firestore';
-import { onDocumentWritten } from 'firebase-functions/firestore';
-
 import { deleteDeviceTokenContract } from '@/domain/callables/push';
 import {
   DEVICE_TOKENS_COLLECTION,
@@ -8,6 +5,8 @@ import {
   getDeviceTokensPath,
   type DeviceToken,
 } from '@/domain/models/push';
+import type { CollectionReference } from 'firebase-admin/firestore';
+import { onDocumentWritten } from 'firebase-functions/firestore';
 
 import { requireUser } from '../core/authorization';
 import { defineCallable } from '../core/defineCallable';

@@ -1,6 +1,5 @@
-import { getUnixTime } from 'date-fns/getUnixTime';
-
 import { getCollapseId, type DeviceToken, type PushMessage } from '@/domain/models/push';
+import { getUnixTime } from 'date-fns/getUnixTime';
 
 import { IOS_BUNDLE_ID } from './parameters';
 

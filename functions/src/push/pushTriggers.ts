@@ -1,6 +1,5 @@
-import { onDocumentCreated } from 'firebase-functions/firestore';
-
 import { WORKSPACES_PATH } from '@/domain/paths';
+import { onDocumentCreated } from 'firebase-functions/firestore';
 
 import { notifyAgents } from './notifyAgents';
 import { PUSH_GATEWAY_TOKEN } from './parameters';
