@@ -1,8 +1,8 @@
 import type { CallLog } from '@/domain/models/callLog';
 import { getDialResult } from '@/domain/rules/callProgress';
 
-import { i18n } from './i18n';
 import { formatAgentFirstName } from './formatNames';
+import { i18n } from './i18n';
 
 /** "2:14", or "02:14" with two `minuteDigits`. */
 export function formatCallDuration(durationSec: number, minuteDigits = 1): string {

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { listCallLogs } from '../support/backend/calls';
 import { CUSTOMER_NUMBER } from '../support/customers';
 import { expectCallLogs, test } from '../support/interop/callTest';
 import type { AgentPhone } from '../support/interop/openAgentPhone';
@@ -125,6 +126,32 @@ test('an agent who opens the app picks up a call that a colleague declined', asy
   await customer.waitForEvent('CALL_CLOSED');
 });
 
+for (const direction of ['outbound', 'inbound']) {
+  test(`audio returns after the trunk has put an ${direction} call on hold`, async ({
+    workspace,
+    customer,
+    openApp,
+  }) => {
+    const app = await openApp(workspace.agent);
+    if (direction === 'outbound') {
+      await connectOutboundCall(app, customer);
+    } else {
+      customer.dial(workspace.shopNumber);
+      await app.waitForEvent('incoming');
+      await app.answer();
+    }
+    await expectAudioInBothDirections(app, customer);
+
+    customer.hold();
+    await app.waitForAcknowledgement();
+    await expectTones(app, []);
+    customer.resume();
+
+    // The customer's phone stops recording at a hold, so only this direction can be checked.
+    await expectTones(app, [CUSTOMER_TONE_HZ]);
+  });
+}
+
 test('a call that nobody answers is missed', async ({ workspace, customer }) => {
   customer.dial(workspace.shopNumber);
   await customer.waitForEvent('CALL_RINGING');
@@ -165,12 +192,16 @@ test('the gateway ends the call of an app that has crashed', async ({
 }) => {
   const app = await openApp(workspace.agent);
   await connectOutboundCall(app, customer);
+  const answeredAt = performance.now();
   await expectAudioInBothDirections(app, customer);
 
   await app.page.close();
 
   await customer.waitForEvent('CALL_CLOSED');
+  const elapsedSec = (performance.now() - answeredAt) / 1000;
   await expectCallLogs(workspace, [{ ...HAS_ENDED, outcome: 'answered' }]);
+  const [{ durationSec }] = await listCallLogs(workspace);
+  expect(Math.abs(durationSec - elapsedSec)).toBeLessThan(3);
 });
 
 test('a denied microphone places no call', async ({ workspace, openApp }) => {

@@ -18,7 +18,7 @@ import { Touchable } from '../ui/Touchable';
 export function CallEntry({ callLog }: { callLog: CallLog }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isEditable = useMember().agent.id === callLog.agentId;
+  const isEditable = useMember().agent.id === callLog.agentId && callLog.outcome === 'answered';
 
   const card = (
     <Card className="flex-row items-center gap-3 px-3 py-2.5">

@@ -15,7 +15,11 @@ export function CallFailureNotice({ failure }: { failure: CallFailure }): ReactE
 
   return (
     <Card role="alert" aria-live="polite" className="gap-1.5 p-5">
-      <Text variant="heading" className="text-center">
+      <Text
+        variant="heading"
+        color={failure === 'busy' || failure === 'no_answer' ? 'warning' : 'error'}
+        className="text-center"
+      >
         {needsMicrophone ? t('errors.microphone_denied') : t(`calls.failure.${failure}.title`)}
       </Text>
       <Text color="muted" className="text-center">

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useRecentCalls } from '@/hooks/calls/useRecentCalls';
 import { useStartCall } from '@/hooks/calls/useStartCall';
@@ -16,11 +16,15 @@ import { EmptyState } from '../ui/EmptyState';
 import { ListSkeleton } from '../ui/ListSkeleton';
 import { LoadError } from '../ui/LoadError';
 
+const CALL_BACK_LABEL_MIN_WIDTH = 375;
+
 /** Otherwise a new call would be inserted above the visible rows. */
 const SCROLL_ANCHORING = { disabled: true };
 
 export function CallList({ filter }: { filter: CallFilter }): ReactElement {
   const { t } = useTranslation();
+  const hasCallBackLabel =
+    useWindowDimensions().width >= CALL_BACK_LABEL_MIN_WIDTH && filter === 'missed';
   const now = useNow();
   const openConversation = useOpenConversation();
   const startCall = useStartCall();
@@ -46,7 +50,13 @@ export function CallList({ filter }: { filter: CallFilter }): ReactElement {
       keyExtractor={({ callLog }) => callLog.id}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       renderItem={({ item }) => (
-        <CallRow {...item} now={now} onOpen={openConversation} onCall={startCall} />
+        <CallRow
+          {...item}
+          now={now}
+          hasCallBackLabel={hasCallBackLabel}
+          onOpen={openConversation}
+          onCall={startCall}
+        />
       )}
       ListFooterComponent={
         <View className="px-4 pb-8 pt-3">

@@ -66,7 +66,7 @@ export function CallOverlay({ call }: { call: Call }): ReactElement {
           <View className="min-w-touch" />
         </View>
         <ScrollView contentContainerClassName="w-full max-w-readable gap-4 self-center px-4 py-3">
-          <CallPartyCard party={party} number={call.number} isCompact={call.failure !== null} />
+          <CallPartyCard party={party} number={call.number} />
           {call.failure !== null && <CallFailureNotice failure={call.failure} />}
           {call.failure === null && party.id !== null && party.conversationId !== null && (
             <LastMessageCard

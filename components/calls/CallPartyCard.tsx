@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatAddress } from '@/domain/rules/addresses';
 import type { CallParty } from '@/hooks/calls/useCallParty';
@@ -9,14 +9,17 @@ import { Badge } from '../ui/Badge';
 import { ContactAvatar } from '../ui/ContactAvatar';
 import { Text } from '../ui/Text';
 
+/** On a shorter screen the card shrinks, so that what follows it stays in view. */
+const FULL_SIZE_MIN_HEIGHT = 780;
+
 interface CallPartyCardProps {
   party: CallParty;
   number: string | null;
-  /** Leaves room for a notice on a small phone. */
-  isCompact: boolean;
 }
 
-export function CallPartyCard({ party, number, isCompact }: CallPartyCardProps): ReactElement {
+export function CallPartyCard({ party, number }: CallPartyCardProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < FULL_SIZE_MIN_HEIGHT;
   const subtitle =
     number === null || party.name === number ? getProfileNameHint(party) : formatAddress(number);
 

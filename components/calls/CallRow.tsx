@@ -13,6 +13,7 @@ import type { RecentCall } from '@/services/cache/calls';
 import type { ConversationTarget } from '@/stores/inboxStore';
 
 import { getCallAppearance } from './callAppearance';
+import { Chip } from '../ui/Chip';
 import { ContactAvatar } from '../ui/ContactAvatar';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -21,6 +22,7 @@ import { Touchable } from '../ui/Touchable';
 
 interface CallRowProps extends RecentCall {
   now: number;
+  hasCallBackLabel: boolean;
   onOpen: (target: ConversationTarget) => void;
   onCall: (target: CallTarget) => void;
 }
@@ -29,6 +31,7 @@ export const CallRow = memo(function CallRow({
   callLog,
   contact,
   now,
+  hasCallBackLabel,
   onOpen,
   onCall,
 }: CallRowProps): ReactElement {
@@ -40,6 +43,27 @@ export const CallRow = memo(function CallRow({
   // The contact may no longer have the number of that call.
   const number =
     numbers.find((candidate) => candidate === getCustomerNumber(callLog)) ?? numbers[0];
+
+  function renderCallButton(dialedNumber: string): ReactElement {
+    const label = t(`calls.list.callAction.${callLog.direction}`, { name });
+    const handlePress = (): void => onCall({ contactId: contact.id, number: dialedNumber });
+    return hasCallBackLabel ? (
+      <Chip
+        isSelected
+        tone="solid"
+        label={t('calls.callBack')}
+        accessibilityLabel={label}
+        onPress={handlePress}
+      />
+    ) : (
+      <IconButton
+        variant={isMissed ? 'solid' : 'tinted'}
+        icon={Phone}
+        label={label}
+        onPress={handlePress}
+      />
+    );
+  }
 
   return (
     <View className="flex-row items-center gap-2 pr-3.5">
@@ -75,16 +99,7 @@ export const CallRow = memo(function CallRow({
           )}
         </View>
       </Touchable>
-      <View className="min-w-touch">
-        {number !== undefined && (
-          <IconButton
-            variant={isMissed ? 'solid' : 'tinted'}
-            icon={Phone}
-            label={t(`calls.list.callAction.${callLog.direction}`, { name })}
-            onPress={() => onCall({ contactId: contact.id, number })}
-          />
-        )}
-      </View>
+      <View className="min-w-touch">{number !== undefined && renderCallButton(number)}</View>
       <View className="absolute bottom-0 left-[76px] right-0 h-px bg-border" />
     </View>
   );

@@ -23,6 +23,7 @@ export function PhoneSetupForm({ channel }: { channel: Channel | undefined }): R
     channel?.state === 'connected' || channel?.state === 'pending'
       ? channel.state
       : 'not_connected';
+  const unbreakableNumber = formatAddress(channel?.address ?? '').replaceAll(' ', '\u00A0');
   const isSetUp = state !== 'not_connected';
 
   return (
@@ -33,7 +34,7 @@ export function PhoneSetupForm({ channel }: { channel: Channel | undefined }): R
         </Text>
         <Text color="on-panel-muted" className="mt-1.5">
           {t(`calls.setup.status.${state}.message`, {
-            number: formatAddress(channel?.address ?? ''),
+            number: unbreakableNumber,
           })}
         </Text>
       </SagePanel>

@@ -10,6 +10,7 @@ import { getChannels } from '@/functions/src/core/collections';
 import { buildRefusal, callFunction } from '../../support/backend/callables';
 import { createPhoneWorkspace, listCallLogs } from '../../support/backend/calls';
 import { routeMessage } from '../../support/backend/inbound';
+import { runOperatorCommand } from '../../support/backend/operator';
 import { listConversations, listDocuments } from '../../support/backend/records';
 import { createTestWorkspace } from '../../support/backend/workspaces';
 
@@ -40,7 +41,7 @@ describe('connectPhone', () => {
     const response = await callFunction(connectPhone, workspace.admin, {
       number: number.replace('+4930', '030 / '),
     });
-    await assignNumber(workspace.id, number);
+    await runOperatorCommand('assignNumber', { workspace: workspace.admin.email, number });
 
     expect(response).toEqual({ state: 'pending' });
     expect(await listDocuments(getChannels(workspace.id))).toMatchObject([

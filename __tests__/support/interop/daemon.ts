@@ -20,15 +20,20 @@ export function startDaemon(command: string[], environment: object = {}) {
   return {
     getOutput: () => output,
 
-    /** Repeats `connect` until its socket emits `readyEvent`. */
-    waitForSocket(connect: () => Socket, readyEvent: string): Promise<Socket> {
-      return waitUntil(async () => {
+    /** Repeats `connect` until its socket emits `readyEvent`. Rejects as soon as the process has exited. */
+    async waitForSocket(connect: () => Socket, readyEvent: string): Promise<Socket> {
+      const readySocket = await waitUntil(async () => {
+        if (child.stderr.closed) {
+          return null;
+        }
         const socket = connect();
-        await once(socket, readyEvent).catch((cause) => {
-          throw new Error(`${command[0]} accepts no connection:\n${output}`, { cause });
-        });
+        await once(socket, readyEvent);
         return socket;
       });
+      if (readySocket === null) {
+        throw new Error(`${command[0]} exited during startup:\n${output}`);
+      }
+      return readySocket;
     },
 
     /** Kills the whole process group. A graceful end would wait for peers that may be gone. */

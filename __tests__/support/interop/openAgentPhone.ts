@@ -19,8 +19,10 @@ export async function openAgentPhone(page: Page, fetchCredential: () => Promise<
   const entryPoints = [path.join(__dirname, 'agentPage.ts')];
   pageScript ??= buildSync({ entryPoints, bundle: true, write: false }).outputFiles[0]?.text;
   const registerStatuses: number[] = [];
+  let acknowledgementCount = 0;
   page.on('websocket', (socket) =>
     socket.on('framereceived', ({ payload }) => {
+      acknowledgementCount += Number(String(payload).startsWith('ACK '));
       const status = /^SIP\/2\.0 (\d+).*CSeq: \d+ REGISTER/s.exec(String(payload))?.[1];
       if (status !== undefined) {
         registerStatuses.push(Number(status));
@@ -45,6 +47,12 @@ export async function openAgentPhone(page: Page, fetchCredential: () => Promise<
     async waitForRegisterStatus() {
       await waitUntil(() => expect(registerStatuses.length).toBeGreaterThan(1));
       return registerStatuses[1];
+    },
+
+    /** Resolves with the next ACK, which completes a re-INVITE. */
+    waitForAcknowledgement() {
+      const previousCount = acknowledgementCount;
+      return waitUntil(() => expect(acknowledgementCount).toBeGreaterThan(previousCount));
     },
 
     /** Returns the oldest event of one of `types` that has not been returned before. */

@@ -71,6 +71,8 @@ export async function startCustomerPhone(ports: CallPorts, directory: string) {
     dial: (number: string) =>
       sendCommand('dial', `sip:${number}@${LOOPBACK_HOST}:${ports.gatewaySip}`),
     answer: () => sendCommand('accept'),
+    hold: () => sendCommand('hold'),
+    resume: () => sendCommand('resume'),
     /** Answers 486 to a call that still rings. */
     hangUp: () => sendCommand('hangup'),
     waitForEvent: (type: 'CALL_INCOMING' | 'CALL_RINGING' | 'CALL_CLOSED') =>

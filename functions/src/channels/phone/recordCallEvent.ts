@@ -3,8 +3,8 @@ import type { Agent } from '@/domain/models/agent';
 import type { CallEvent } from '@/domain/models/callEvent';
 import { buildCallLog } from '@/domain/models/callLog';
 import type { Workspace } from '@/domain/models/workspace';
-import { getUpdateTime } from '@/domain/rules/callProgress';
 import { orderCallParties, parseCallerId } from '@/domain/rules/callParties';
+import { getUpdateTime } from '@/domain/rules/callProgress';
 import { createCallPreview } from '@/domain/rules/callSummary';
 import { z } from 'zod';
 
