@@ -17,7 +17,10 @@ export function CountryScreen({ navigation, route }: ScreenProps<'Country'>): Re
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const [query, setQuery] = useState('');
-  const countries = searchCountries(query);
+  const { selectedCountry } = route.params;
+  const countries = searchCountries(query).sort(
+    (first, second) => Number(second.code === selectedCountry) - Number(first.code === selectedCountry),
+  );
 
   return (
     <Screen title={t('account.workspace.country')}>
@@ -45,7 +48,7 @@ export function CountryScreen({ navigation, route }: ScreenProps<'Country'>): Re
               <ListRow
                 title={name}
                 subtitle={callingCode}
-                isSelected={code === route.params.selectedCountry}
+                isSelected={code === selectedCountry}
                 onPress={() => navigation.popTo('CreateWorkspace', { country: code })}
               />
             )}

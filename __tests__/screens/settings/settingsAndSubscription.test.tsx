@@ -44,7 +44,7 @@ describe('Settings', () => {
   it('turns notifications off', async () => {
     const { getStoredAgent } = await openSettings();
 
-    fireEvent(await screen.findByRole('switch', { name: 'Notifications' }), 'valueChange', false);
+    await pressElement('switch', 'Notifications');
 
     await waitFor(() => expect(getStoredAgent()).toMatchObject({ pushEnabled: false }));
   });

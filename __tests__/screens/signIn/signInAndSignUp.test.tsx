@@ -110,7 +110,7 @@ describe('sign-up', () => {
     expect(await screen.findByText(expectedText)).toBeVisible();
   });
 
-  it('resumes after a restart, creates the workspace', async () => {
+  it('resumes after a restart, creates the workspace and opens Channel Setup above the inbox', async () => {
     const services = createSignUpServices();
     await services.auth.createAccount(NEW_EMAIL, TEST_PASSWORD);
     renderApp(services);
@@ -123,10 +123,11 @@ describe('sign-up', () => {
     await pressElement('radio', /^Austria/);
     await pressButton('Create workspace');
 
-    await findHeading('Inbox');
+    expect(await findHeading('Channel Setup')).toBeVisible();
     expect(services.functions.listRequests(createWorkspaceContract)).toEqual([
       { name: 'Keramik Lena', displayName: 'Lena Roth', defaultLocale: 'en', defaultCountry: 'AT' },
     ]);
+    await pressButton('Back');
     expect(await findHeading('Inbox')).toBeVisible();
   });
 });
