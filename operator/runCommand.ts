@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { z } from 'zod';
+import type { z } from 'zod';
 
 interface Command<OptionsSchema extends z.ZodObject> {
   usage: string;

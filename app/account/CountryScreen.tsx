@@ -19,7 +19,8 @@ export function CountryScreen({ navigation, route }: ScreenProps<'Country'>): Re
   const [query, setQuery] = useState('');
   const { selectedCountry } = route.params;
   const countries = searchCountries(query).sort(
-    (first, second) => Number(second.code === selectedCountry) - Number(first.code === selectedCountry),
+    (first, second) =>
+      Number(second.code === selectedCountry) - Number(first.code === selectedCountry),
   );
 
   return (

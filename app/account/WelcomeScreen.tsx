@@ -2,6 +2,7 @@ import Store from 'lucide-react-native/icons/store';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AccountGroup } from '@/components/account/AccountGroup';
 import { BrandPanel } from '@/components/signIn/BrandPanel';
@@ -12,7 +13,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { useSession } from '@/hooks/session/useSession';
-import { View } from 'react-native';
 
 import type { ScreenProps } from '../navigation/stack';
 

@@ -159,6 +159,16 @@ describe('the subscription gate', () => {
     expect(await screen.findByRole('heading', { name: 'Inbox' })).toBeVisible();
   });
 
+  it('closes when only the clock passes the end date', async () => {
+    const { services } = await openSettings({ workspace: TRIAL });
+
+    services.documents.patch(getWorkspacePath(WORKSPACE_ID), {
+      subscriptionEndsAt: Date.now() + 500,
+    });
+
+    expect(await screen.findByRole('heading', { name: 'Subscription required' })).toBeVisible();
+  });
+
   it('closes live when the subscription is canceled', async () => {
     const { services } = await openSettings();
 

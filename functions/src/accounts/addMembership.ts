@@ -1,8 +1,7 @@
-import type { WriteBatch } from 'firebase-admin/firestore';
-
 import { AppError } from '@/domain/errors';
 import type { Agent } from '@/domain/models/agent';
 import { normalizeEmail } from '@/domain/rules/addresses';
+import type { WriteBatch } from 'firebase-admin/firestore';
 
 import type { User } from '../core/authorization';
 import { getAgents } from '../core/collections';

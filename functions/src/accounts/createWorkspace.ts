@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDays } from 'date-fns/addDays';
-
 import { createWorkspaceContract } from '@/domain/callables/accounts';
 import { TRIAL_DURATION_DAYS } from '@/domain/models/workspace';
+import { addDays } from 'date-fns/addDays';
 
 import { addMembership } from './addMembership';
 import { requireUser } from '../core/authorization';

@@ -1,12 +1,11 @@
-import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
-import { getAuth } from 'firebase-admin/auth';
-import { z } from 'zod';
-
 import { deleteAccountContract } from '@/domain/callables/accounts';
 import { AppError } from '@/domain/errors';
 import type { Agent } from '@/domain/models/agent';
 import { isSubscriptionGateOpen } from '@/domain/rules/subscriptionGate';
 import { isLastAdmin } from '@/domain/rules/teamRoles';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
+import { getAuth } from 'firebase-admin/auth';
+import { z } from 'zod';
 
 import { deleteWorkspace } from './deleteWorkspace';
 import { requireUser } from '../core/authorization';

@@ -1,7 +1,6 @@
+import { isInviteExpired } from '@/domain/models/invite';
 import { subDays } from 'date-fns/subDays';
 import { onSchedule } from 'firebase-functions/scheduler';
-
-import { isInviteExpired } from '@/domain/models/invite';
 
 import { getInvites } from './inviteDocuments';
 import { commitGuardedUpdate, findDocument, retryOnConflict } from '../core/documents';

@@ -1,7 +1,6 @@
-import type { CollectionReference, Query } from 'firebase-admin/firestore';
-
 import { inviteSchema, type Invite } from '@/domain/models/invite';
 import { INVITES_PATH } from '@/domain/paths';
+import type { CollectionReference, Query } from 'firebase-admin/firestore';
 
 import { getCollection } from '../core/documents';
 

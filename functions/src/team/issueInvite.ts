@@ -1,7 +1,5 @@
 import { randomInt } from 'node:crypto';
 
-import { addDays } from 'date-fns/addDays';
-
 import type { IssuedInvite } from '@/domain/callables/team';
 import { AppError } from '@/domain/errors';
 import { INVITE_VALIDITY_DAYS, type Invite } from '@/domain/models/invite';
@@ -14,6 +12,7 @@ import {
 import { fillPlaceholders } from '@/domain/rules/placeholders';
 import germanTexts from '@/locales/de/team.json';
 import englishTexts from '@/locales/en/team.json';
+import { addDays } from 'date-fns/addDays';
 
 import { getInvites } from './inviteDocuments';
 import { listActiveAgents } from './teamDocuments';

@@ -1,8 +1,7 @@
-import type { DocumentReference, Query, WriteBatch } from 'firebase-admin/firestore';
-
 import { AppError } from '@/domain/errors';
 import type { Agent } from '@/domain/models/agent';
 import { isActiveAdmin } from '@/domain/rules/teamRoles';
+import type { DocumentReference, Query, WriteBatch } from 'firebase-admin/firestore';
 
 import { queryWorkspaceInvites } from './inviteDocuments';
 import { getAgents } from '../core/collections';

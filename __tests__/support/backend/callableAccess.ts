@@ -1,0 +1,134 @@
+interface CallableAccess {
+  level: 'user' | 'member' | 'admin';
+  /** Required for a callable whose request holds an id: a valid request with another workspace's ids. */
+  buildForeignRequest?: (ids: Record<string, string>) => object;
+  /** The answer to that request. Null: the id is client-generated, so the caller gets a document of their own. */
+  foreignErrorCode?: string | null;
+}
+
+const CONTACT_FIELDS = { name: 'Mara Test', company: '', tags: [], identities: [] };
+
+/** Every callable. `callableAccess.test.ts` fails when one is missing. */
+export const CALLABLE_ACCESS: Record<string, CallableAccess> = {
+  acceptInvite: {
+    level: 'user',
+    buildForeignRequest: ({ inviteCode }) => ({
+      code: inviteCode,
+      displayName: 'Jonas',
+      locale: 'en',
+    }),
+    foreignErrorCode: 'invite_email_mismatch',
+  },
+  createWorkspace: { level: 'user' },
+  deleteAccount: { level: 'user' },
+
+  assignConversation: {
+    level: 'member',
+    buildForeignRequest: ({ conversationId }) => ({
+      conversationId,
+      assigneeId: null,
+      expectedAssigneeId: null,
+    }),
+  },
+  changeConversationStatus: {
+    level: 'member',
+    buildForeignRequest: ({ conversationId, messageId }) => ({
+      conversationId,
+      status: 'closed',
+      lastSeenEntryId: messageId,
+    }),
+  },
+  deleteContact: { level: 'member', buildForeignRequest: ({ contactId }) => ({ contactId }) },
+  issueSipCredential: { level: 'member' },
+  logCall: {
+    level: 'member',
+    buildForeignRequest: ({ contactId }) => ({
+      callId: 'call',
+      contactId,
+      direction: 'inbound',
+      startedAt: Date.now() - 60_000,
+      durationSec: 30,
+      summary: '',
+    }),
+  },
+  markConversationRead: {
+    level: 'member',
+    buildForeignRequest: ({ conversationId, messageId }) => ({
+      conversationId,
+      lastSeenEntryId: messageId,
+    }),
+  },
+  markConversationUnread: {
+    level: 'member',
+    buildForeignRequest: ({ conversationId }) => ({ conversationId }),
+  },
+  mergeContacts: {
+    level: 'member',
+    buildForeignRequest: ({ contactId, secondContactId }) => ({
+      survivingContactId: contactId,
+      removedContactId: secondContactId,
+    }),
+  },
+  retryMessage: {
+    level: 'member',
+    buildForeignRequest: ({ conversationId, messageId }) => ({
+      conversationId,
+      messageId,
+      failedAttemptNumber: 1,
+    }),
+  },
+  saveContact: {
+    level: 'member',
+    buildForeignRequest: ({ contactId }) => ({
+      contactId,
+      initialFields: CONTACT_FIELDS,
+      fields: { ...CONTACT_FIELDS, name: 'Renamed' },
+    }),
+  },
+  sendMessage: {
+    level: 'member',
+    buildForeignRequest: ({ contactId, conversationId, address }) => ({
+      messageId: 'reply',
+      contactId,
+      conversationId,
+      recipient: { channel: 'whatsapp', address },
+      body: 'Hello',
+      subject: null,
+      attachmentIds: [],
+      template: null,
+    }),
+  },
+
+  changeAgentRole: {
+    level: 'admin',
+    buildForeignRequest: ({ agentId }) => ({ agentId, role: 'admin' }),
+  },
+  connectEmailChannel: { level: 'admin' },
+  connectPhone: { level: 'admin' },
+  connectWhatsappChannel: { level: 'admin' },
+  deleteTemplate: { level: 'admin', buildForeignRequest: ({ templateId }) => ({ templateId }) },
+  disconnectChannel: { level: 'admin' },
+  getWhatsappWebhook: { level: 'admin' },
+  inviteAgent: { level: 'admin' },
+  removeAgent: { level: 'admin', buildForeignRequest: ({ agentId }) => ({ agentId }) },
+  resendInvite: { level: 'admin', buildForeignRequest: ({ inviteId }) => ({ inviteId }) },
+  revokeInvite: { level: 'admin', buildForeignRequest: ({ inviteId }) => ({ inviteId }) },
+  saveTemplate: {
+    level: 'admin',
+    buildForeignRequest: ({ templateId }) => ({
+      templateId,
+      name: 'Greeting',
+      channel: 'email',
+      body: 'Hello',
+      language: 'en',
+      category: 'utility',
+    }),
+    foreignErrorCode: null,
+  },
+};
+
+export function listCallableNames(...levels: CallableAccess['level'][]) {
+  return Object.keys(CALLABLE_ACCESS).filter((name) =>
+    levels.includes(CALLABLE_ACCESS[name].level),
+  );
+}
