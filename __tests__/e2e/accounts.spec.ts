@@ -3,8 +3,8 @@ import { expect, test } from '@playwright/test';
 import { connectPhoneChannel } from '@/dev/seed/connectPhoneChannel';
 import { getWorkspacePath } from '@/domain/paths';
 
-import { listCallableNames } from '../support/backend/callableAccess';
-import { buildRefusal } from '../support/backend/callables';
+import { callables, listCallableNames } from '../support/backend/callableAccess';
+import { buildRefusal, callFunction } from '../support/backend/callables';
 import { createTestWorkspace } from '../support/backend/workspaces';
 import { signIn, submitSignIn } from '../support/e2e/app';
 import { createDirectClient } from '../support/e2e/directRequests';
@@ -64,15 +64,18 @@ test("acceptance 11: the rules refuse an agent's direct write to a channel", asy
   });
 });
 
-test("acceptance 11: every admin callable refuses an agent's direct request", async ({
-  request,
-}) => {
-  const workspace = await createTestWorkspace();
-  const client = await createDirectClient(request, workspace.agent);
+test("acceptance 11: the admin callables refuse an agent's direct request", async ({ request }) => {
+  const { agent } = await createTestWorkspace();
+  const client = await createDirectClient(request, agent);
+  const expectedError = buildRefusal('admin_required');
 
+  const response = await client.callFunction('connectEmailChannel', {});
+
+  expect(await response.json()).toMatchObject({ error: expectedError });
+  // The emulator starts a process for each function, so the full list runs in this one.
   for (const name of listCallableNames('admin')) {
-    const response = await client.callFunction(name, {});
-
-    expect(await response.json(), name).toMatchObject({ error: buildRefusal('admin_required') });
+    await expect(callFunction(callables[name], agent, {}), name).rejects.toMatchObject(
+      expectedError,
+    );
   }
 });

@@ -1,18 +1,17 @@
 import { createAgent, createTemplate } from '@/dev/seed/createWorkspace';
-import * as functionExports from '@/functions/src';
 import { getAgents, getWorkspaces } from '@/functions/src/core/collections';
 import { getInvites } from '@/functions/src/team/inviteDocuments';
 
 import { createInvitedUser, createTestUser } from '../../support/backend/accounts';
-import { CALLABLE_ACCESS, listCallableNames } from '../../support/backend/callableAccess';
+import {
+  CALLABLE_ACCESS,
+  callables,
+  listCallableNames,
+} from '../../support/backend/callableAccess';
 import { callFunction } from '../../support/backend/callables';
 import { routeMessage } from '../../support/backend/inbound';
 import { listContacts, listMessages } from '../../support/backend/records';
 import { createTestWorkspace } from '../../support/backend/workspaces';
-
-const callables = Object.fromEntries(
-  Object.entries(functionExports).filter(([, { __endpoint }]) => __endpoint.callableTrigger),
-);
 
 let callers;
 

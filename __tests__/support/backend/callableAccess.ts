@@ -1,3 +1,5 @@
+import * as functionExports from '@/functions/src';
+
 interface CallableAccess {
   level: 'user' | 'member' | 'admin';
   /** Required for a callable whose request holds an id: a valid request with another workspace's ids. */
@@ -132,3 +134,8 @@ export function listCallableNames(...levels: CallableAccess['level'][]) {
     levels.includes(CALLABLE_ACCESS[name].level),
   );
 }
+
+/** The callables among the deployed functions, by name. */
+export const callables = Object.fromEntries(
+  Object.entries(functionExports).filter(([, { __endpoint }]) => __endpoint.callableTrigger),
+);
