@@ -1,12 +1,15 @@
 import { create } from 'zustand';
 
-export type PendingRoute = { name: 'ChannelSetup' } | { name: 'Join'; params?: { code?: string } };
+type PendingRoute = { name: 'ChannelSetup' } | { name: 'Join'; params?: { code?: string } };
 
-/** Each stage of the session has its own navigator. The next one opens with this route on top. */
-export const usePendingRouteStore = create<{ pendingRoute: PendingRoute | null }>(() => ({
-  pendingRoute: null,
+/**
+ * Each stage of the session has its own navigator. The next one opens with these routes above its
+ * home route. Null leaves the choice to the current link.
+ */
+export const usePendingRouteStore = create<{ pendingRoutes: PendingRoute[] | null }>(() => ({
+  pendingRoutes: null,
 }));
 
-export function setPendingRoute(pendingRoute: PendingRoute | null): void {
-  usePendingRouteStore.setState({ pendingRoute });
+export function setPendingRoutes(pendingRoutes: PendingRoute[] | null): void {
+  usePendingRouteStore.setState({ pendingRoutes });
 }

@@ -18,7 +18,9 @@ import type { ScreenProps } from '../navigation/stack';
 export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>): ReactElement {
   const { t } = useTranslation();
   const { form, submit, isPending, error } = useCreateAccount();
-  const isInvited = usePendingRouteStore(({ pendingRoute }) => pendingRoute?.name === 'Join');
+  const isInvited = usePendingRouteStore(
+    ({ pendingRoutes }) => pendingRoutes?.[0]?.name === 'Join',
+  );
   const hint = t('account.create.passwordHint', { minLength: MIN_PASSWORD_LENGTH });
 
   return (

@@ -6,7 +6,7 @@ import { FooterLink } from '@/components/signIn/FooterLink';
 import { Button } from '@/components/ui/Button';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
-import { setPendingRoute } from '@/stores/pendingRouteStore';
+import { setPendingRoutes } from '@/stores/pendingRouteStore';
 
 import type { ScreenProps } from '../navigation/stack';
 
@@ -15,7 +15,7 @@ export function InvitationScreen({ navigation, route }: ScreenProps<'Join'>): Re
   const { t } = useTranslation();
 
   function continueOnScreen(name: 'CreateAccount' | 'SignIn'): void {
-    setPendingRoute({ name: 'Join', params: route.params });
+    setPendingRoutes([{ name: 'Join', params: route.params }]);
     navigation.navigate(name, undefined, { pop: true });
   }
 

@@ -6,7 +6,7 @@ import { use, useMemo, useState, type ReactElement, type ReactNode } from 'react
 
 import { useColors } from '@/hooks/useColors';
 import { MemberContext } from '@/providers/MemberContext';
-import { setPendingRoute, usePendingRouteStore } from '@/stores/pendingRouteStore';
+import { setPendingRoutes, usePendingRouteStore } from '@/stores/pendingRouteStore';
 
 import { createLinking } from './linking';
 import type { StackParamList } from './stack';
@@ -18,12 +18,14 @@ interface NavigationRootProps {
 }
 
 function getPendingState(homeRouteName: string): InitialState | undefined {
-  const { pendingRoute } = usePendingRouteStore.getState();
-  return pendingRoute === null ? undefined : { routes: [{ name: homeRouteName }, pendingRoute] };
+  const { pendingRoutes } = usePendingRouteStore.getState();
+  return pendingRoutes === null
+    ? undefined
+    : { routes: [{ name: homeRouteName }, ...pendingRoutes] };
 }
 
 function handleReady(): void {
-  setPendingRoute(null);
+  setPendingRoutes(null);
   clearInitialURL();
   hideSplashScreen();
 }

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import { acceptInviteContract } from '@/domain/callables/accounts';
 import { getCurrentLocale } from '@/lib/i18n';
-import { setPendingRoute } from '@/stores/pendingRouteStore';
+import { setPendingRoutes } from '@/stores/pendingRouteStore';
 
 import { useFormMutation, type FormMutation } from '../useFormMutation';
 import { useServices } from '../useServices';
@@ -15,8 +15,8 @@ export function useAcceptInvite(
     schema: acceptInviteContract.requestSchema,
     defaultValues: { code: linkedCode, displayName: '', locale: getCurrentLocale() },
     submitValues(values) {
-      // A failed attempt to create a workspace leaves Channel Setup pending.
-      setPendingRoute(null);
+      // The workspace opens on its inbox, not on the invite link or on a route that is still pending.
+      setPendingRoutes([]);
       return functions.call(acceptInviteContract, values);
     },
   });

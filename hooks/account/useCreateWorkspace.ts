@@ -3,7 +3,7 @@ import type { z } from 'zod';
 
 import { createWorkspaceContract } from '@/domain/callables/accounts';
 import { getCurrentLocale } from '@/lib/i18n';
-import { setPendingRoute } from '@/stores/pendingRouteStore';
+import { setPendingRoutes } from '@/stores/pendingRouteStore';
 
 import { useFormMutation, type FormMutation } from '../useFormMutation';
 import { useServices } from '../useServices';
@@ -19,7 +19,7 @@ export function useCreateWorkspace(
     defaultValues: { name: '', displayName: '', defaultLocale: getCurrentLocale() },
     submitValues(values) {
       // Set first: the session's listener may see the workspace before the response arrives.
-      setPendingRoute({ name: 'ChannelSetup' });
+      setPendingRoutes([{ name: 'ChannelSetup' }]);
       return functions.call(createWorkspaceContract, { ...values, defaultCountry });
     },
   });
