@@ -1,5 +1,6 @@
 import { createAgent, createTemplate } from '@/dev/seed/createWorkspace';
 import { getAgents, getWorkspaces } from '@/functions/src/core/collections';
+import { getDeviceTokens } from '@/functions/src/push/deviceTokens';
 import { getInvites } from '@/functions/src/team/inviteDocuments';
 
 import { createInvitedUser, createTestUser } from '../../support/backend/accounts';
@@ -109,6 +110,9 @@ describe("another workspace's ids", () => {
       templateId: (await createTemplate(workspace.id, { channel: 'email' })).id,
       inviteId: invite.id,
       inviteCode: code,
+      tokenId: (
+        await getDeviceTokens(workspace.agent.id).add({ token: workspace.id, platform: 'ios' })
+      ).id,
     };
     rootReferences = [
       getWorkspaces().doc(workspace.id),

@@ -5,12 +5,12 @@ import { createAgent, createWorkspace } from '@/dev/seed/createWorkspace';
 import { deleteAccount } from '@/functions/src/accounts';
 import { getConversations, getWorkspaces } from '@/functions/src/core/collections';
 import { adminApp, firestore } from '@/functions/src/core/firebaseAdmin';
+import { getDeviceTokens } from '@/functions/src/push/deviceTokens';
 
 import {
   createInvitedUser,
   createTestUser,
   getAgent,
-  getDeviceTokens,
   listInvites,
 } from '../../support/backend/accounts';
 import { buildRefusal, callFunction } from '../../support/backend/callables';
@@ -74,13 +74,13 @@ it.each(['active', 'canceled'] as const)(
     await routeMessage(workspace);
     const [conversation] = await listConversations(workspace);
     await getConversations(workspace.id).doc(conversation.id).update({ assigneeId: agent.id });
-    await getDeviceTokens(agent).add({ token: agent.id, platform: 'ios' });
+    await getDeviceTokens(agent.id).add({ token: agent.id, platform: 'ios' });
 
     await requestDeletion(agent);
 
     expect(await hasAccount(agent)).toBe(false);
     expect(await getAgent(agent)).toBeUndefined();
-    expect(await listDocuments(getDeviceTokens(agent))).toEqual([]);
+    expect(await listDocuments(getDeviceTokens(agent.id))).toEqual([]);
     expect(await listConversations(workspace)).toMatchObject([{ assigneeId: null }]);
   },
 );

@@ -4,15 +4,11 @@ import { isActiveAdmin } from '@/domain/rules/teamRoles';
 import { markConversationUnread } from '@/functions/src/conversations';
 import { getConversations, getNotes } from '@/functions/src/core/collections';
 import { firestore } from '@/functions/src/core/firebaseAdmin';
+import { getDeviceTokens } from '@/functions/src/push/deviceTokens';
 import { changeAgentRole, removeAgent } from '@/functions/src/team';
 import { UNASSIGN_PAGE_SIZE } from '@/functions/src/team/clearAgentData';
 
-import {
-  createInvitedUser,
-  getAgent,
-  getDeviceTokens,
-  listInvites,
-} from '../../support/backend/accounts';
+import { createInvitedUser, getAgent, listInvites } from '../../support/backend/accounts';
 import { buildRefusal, callFunction } from '../../support/backend/callables';
 import { listConversations, listDocuments } from '../../support/backend/records';
 import { createTestWorkspace } from '../../support/backend/workspaces';
@@ -80,11 +76,11 @@ describe('a removed agent', () => {
 
   it('loses their device tokens', async () => {
     const { admin, agent } = await createTestWorkspace();
-    await getDeviceTokens(agent).add({ token: agent.id, platform: 'android' });
+    await getDeviceTokens(agent.id).add({ token: agent.id, platform: 'android' });
 
     await requestRemoval(admin, agent);
 
-    expect(await listDocuments(getDeviceTokens(agent))).toEqual([]);
+    expect(await listDocuments(getDeviceTokens(agent.id))).toEqual([]);
   });
 
   it('is unassigned from all their conversations, and no colleague is', async () => {

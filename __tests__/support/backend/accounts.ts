@@ -28,10 +28,6 @@ export async function getAgent(user: { id: string }) {
   return (await getAgents().doc(user.id).get()).data();
 }
 
-export function getDeviceTokens(user: { id: string }) {
-  return getAgents().doc(user.id).collection('deviceTokens');
-}
-
 export function listInvites(workspace: { id: string }) {
   return listDocuments(queryWorkspaceInvites(workspace.id));
 }

@@ -4,7 +4,7 @@ interface CallableAccess {
   level: 'user' | 'member' | 'admin';
   /** Required for a callable whose request holds an id: a valid request with another workspace's ids. */
   buildForeignRequest?: (ids: Record<string, string>) => object;
-  /** The answer to that request. Null: the id is client-generated, so the caller gets a document of their own. */
+  /** Defaults to `not_found`. Null: the request succeeds, on the caller's own document of that id. */
   foreignErrorCode?: string | null;
 }
 
@@ -23,6 +23,11 @@ export const CALLABLE_ACCESS: Record<string, CallableAccess> = {
   },
   createWorkspace: { level: 'user' },
   deleteAccount: { level: 'user' },
+  deleteDeviceToken: {
+    level: 'user',
+    buildForeignRequest: ({ tokenId }) => ({ tokenId }),
+    foreignErrorCode: null,
+  },
 
   assignConversation: {
     level: 'member',

@@ -1,5 +1,6 @@
 import type { Agent } from '@/domain/models/agent';
-import { getAgentPath, getWorkspacePath } from '@/domain/paths';
+import { getDeviceTokensPath } from '@/domain/models/push';
+import { getWorkspacePath } from '@/domain/paths';
 
 import { getConversations } from '../core/collections';
 import { addGuardedUpdate, retryOnConflict, toStoredDocument } from '../core/documents';
@@ -30,7 +31,7 @@ async function unassignConversations(agent: Agent): Promise<void> {
 }
 
 export function deleteDeviceTokens(agentId: string): Promise<void> {
-  return firestore.recursiveDelete(firestore.doc(getAgentPath(agentId)).collection('deviceTokens'));
+  return firestore.recursiveDelete(firestore.collection(getDeviceTokensPath(agentId)));
 }
 
 /** Deletes the agent's push tokens and presence, and unassigns their conversations. Idempotent. */
