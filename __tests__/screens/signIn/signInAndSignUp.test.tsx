@@ -4,6 +4,7 @@ import { buildAgent } from '@/dev/seed/builders';
 import { acceptInviteContract, createWorkspaceContract } from '@/domain/callables/accounts';
 import { AppError } from '@/domain/errors';
 import { getAgentPath } from '@/domain/paths';
+import { setPendingRoutes } from '@/stores/pendingRouteStore';
 
 import { createTestShop, TEST_PASSWORD, WORKSPACE_ID } from '../../support/fakes/testShop';
 import { openLink, setLaunchUrl } from '../../support/screens/links';
@@ -11,6 +12,9 @@ import { fillField, pressButton, pressElement, renderApp } from '../../support/s
 
 const NEW_EMAIL = 'lena@nordlicht.example';
 const INVITE_CODE = '7K2M-9QXD-4TBR';
+
+// Each test is a new start of the app, but the store outlives it.
+beforeEach(() => setPendingRoutes(null));
 
 function findHeading(name: string) {
   return screen.findByRole('heading', { name });
