@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { emptySchema, type CallableContract } from './contract';
 import { MAX_CALL_DURATION_SEC, MAX_CALL_SUMMARY_LENGTH } from '../models/callLog';
-import { channelStateSchema } from '../models/channel';
 import { directionSchema, idSchema } from '../models/common';
 
 export const CALL_ERROR_CODES = [
@@ -39,7 +38,7 @@ export const issueSipCredentialContract = {
 export const connectPhoneContract = {
   name: 'connectPhone',
   requestSchema: z.object({ number: z.string().max(100) }),
-  responseSchema: z.object({ state: channelStateSchema }),
+  responseSchema: emptySchema,
 } satisfies CallableContract;
 
 /** Records a call that was taken on another phone. A repeated `callId` is stored once. */

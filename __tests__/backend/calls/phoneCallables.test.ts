@@ -38,12 +38,13 @@ describe('connectPhone', () => {
     const workspace = await createTestWorkspace();
     const number = generateShopNumber();
 
-    const response = await callFunction(connectPhone, workspace.admin, {
+    await callFunction(connectPhone, workspace.admin, {
       number: number.replace('+4930', '030 / '),
     });
+    expect(await listDocuments(getChannels(workspace.id))).toMatchObject([{ state: 'pending' }]);
+
     await runOperatorCommand('assignNumber', { workspace: workspace.admin.email, number });
 
-    expect(response).toEqual({ state: 'pending' });
     expect(await listDocuments(getChannels(workspace.id))).toMatchObject([
       { address: number, state: 'connected' },
     ]);

@@ -13,7 +13,6 @@ beforeEach(async () => {
   shop.patchDocument('channels/phone', { state: 'not_connected' });
   shop.services.functions.setHandler(connectPhoneContract, ({ number }) => {
     shop.patchDocument('channels/phone', { state: 'pending', address: number });
-    return { state: 'pending' };
   });
   putCaller(shop);
   renderApp(shop.services);

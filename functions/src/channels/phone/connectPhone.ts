@@ -14,6 +14,7 @@ export const connectPhone = defineCallable({
     if (number === null) {
       throw new AppError('invalid_phone', 'Parameter number does not parse to E.164');
     }
-    return { state: await savePhoneChannel(workspace.id, number) };
+    await savePhoneChannel(workspace.id, number);
+    return {};
   },
 });

@@ -39,8 +39,8 @@ async function updateChannelState(
   return true;
 }
 
-/** Stores the admin's choice of number, and returns the channel's state. */
-export function savePhoneChannel(workspaceId: string, number: string): Promise<ChannelState> {
+/** Stores the admin's choice of number. It is `pending` unless it is assigned to the workspace. */
+export function savePhoneChannel(workspaceId: string, number: string): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     const isAssigned = (await findAssignedWorkspaceId(number, transaction)) === workspaceId;
     const channel: Channel = {
@@ -52,7 +52,6 @@ export function savePhoneChannel(workspaceId: string, number: string): Promise<C
       lastError: null,
     };
     transaction.set(getChannels(workspaceId).doc(channel.id), channel);
-    return channel.state;
   });
 }
 
