@@ -37,10 +37,14 @@ function refreshQueries(queryClient: QueryClient, changedTables: readonly Table[
   if (changedTables.length === TABLES.length) {
     return queryClient.resetQueries();
   }
-  return queryClient.invalidateQueries({
-    predicate: (query: Query) =>
-      query.meta?.tables.some((table) => changedTables.includes(table)) ?? false,
-  });
+  return queryClient.invalidateQueries(
+    {
+      predicate: (query: Query) =>
+        query.meta?.tables.some((table) => changedTables.includes(table)) ?? false,
+    },
+    // The cache runs operations in order, so a read that is still pending will see this change.
+    { cancelRefetch: false },
+  );
 }
 
 interface ServicesProviderProps {

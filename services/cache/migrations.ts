@@ -30,14 +30,14 @@ export const MIGRATIONS = [
      last_message_at INTEGER NOT NULL,
      first_unanswered_at INTEGER,
      updated_at REAL NOT NULL,
-     prefetched_updated_at REAL,
+     prefetched_version TEXT,
      data TEXT NOT NULL,
      server_data TEXT
    );
    CREATE INDEX conversations_by_time ON conversations (is_deleted, status, last_message_at DESC, id, assignee_id, channels);
    CREATE INDEX conversations_by_assignee ON conversations (is_deleted, status, assignee_id, channels);
    CREATE INDEX conversations_by_unread ON conversations (is_deleted, status, unread_count, assignee_id);
-   CREATE INDEX conversations_by_contact ON conversations (contact_id);
+   CREATE INDEX conversations_by_contact ON conversations (contact_id, is_deleted, last_message_at, id);
 
    CREATE TABLE pending_changes (id TEXT PRIMARY KEY, conversation_id TEXT NOT NULL, data TEXT NOT NULL);
 

@@ -4,15 +4,19 @@ import { conversationSchema } from '@/domain/models/conversation';
 
 import { createJsonColumn, selectRows, type Database } from './database';
 
+/** The fields that change with a timeline. Marking read or assigning changes none, and so costs no reads. */
+const TIMELINE_VERSION = `json_extract(data,
+  '$.lastEntry', '$.lastUnreadEntryId', '$.failedMessageIds', '$.mergedConversationIds', '$.contactId')`;
+
 const prefetchCandidateSchema = z.object({
   conversation: createJsonColumn(conversationSchema),
-  updatedAt: z.number(),
+  timelineVersion: z.string(),
   hasContact: z.coerce.boolean(),
 });
 
 export type PrefetchCandidate = z.infer<typeof prefetchCandidateSchema>;
 
-/** Those of the newest `count` open conversations that changed since their timeline was prefetched. */
+/** Those of the newest `count` open conversations whose timeline changed since it was prefetched. */
 export function readPrefetchCandidates(
   database: Database,
   count: number,
@@ -20,11 +24,11 @@ export function readPrefetchCandidates(
   return selectRows(
     database,
     prefetchCandidateSchema,
-    `SELECT data AS conversation, updated_at AS updatedAt,
+    `SELECT data AS conversation, ${TIMELINE_VERSION} AS timelineVersion,
             EXISTS (SELECT 1 FROM contacts WHERE contacts.id = contact_id) AS hasContact
      FROM (SELECT * FROM conversations WHERE is_deleted = 0 AND status = 'open'
            ORDER BY last_message_at DESC LIMIT ?)
-     WHERE prefetched_updated_at IS NOT updated_at`,
+     WHERE prefetched_version IS NOT timelineVersion`,
     [count],
   );
 }
@@ -33,8 +37,8 @@ export async function markPrefetched(
   database: Database,
   candidate: PrefetchCandidate,
 ): Promise<void> {
-  await database.runAsync('UPDATE conversations SET prefetched_updated_at = ? WHERE id = ?', [
-    candidate.updatedAt,
+  await database.runAsync('UPDATE conversations SET prefetched_version = ? WHERE id = ?', [
+    candidate.timelineVersion,
     candidate.conversation.id,
   ]);
 }
