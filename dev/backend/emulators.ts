@@ -24,6 +24,12 @@ export const EMULATOR_LOG_PATH = path.join(CACHE_DIRECTORY, 'emulators.log');
 const CONFIG_PATH = path.join(ROOT_DIRECTORY, 'firebase.emulators.json');
 const PREREQUISITES = { java: 'Java 17 or later', firebase: 'The Firebase CLI (firebase-tools)' };
 
+/** Functions that the emulator runs beside the product's. `source` is relative to the repository. */
+export interface Codebase {
+  codebase: string;
+  source: string;
+}
+
 export function assertPrerequisites(): void {
   for (const [command, description] of Object.entries(PREREQUISITES)) {
     if (which.sync(command, { nothrow: true }) === null) {
@@ -37,7 +43,7 @@ function writeDotenvFile(fileName: string, values: Record<string, string>): Prom
   return writeFile(path.join(ROOT_DIRECTORY, 'functions', fileName), lines.join(''));
 }
 
-async function writeConfigFiles(): Promise<void> {
+async function writeConfigFiles(extraCodebases: Codebase[]): Promise<void> {
   const emulators = {
     auth: { host: EMULATOR_HOST, port: getPort('auth') },
     firestore: {
@@ -52,14 +58,18 @@ async function writeConfigFiles(): Promise<void> {
     tasks: { host: LOOPBACK_HOST, port: getPort('tasks') },
     ui: { enabled: false },
   };
-  await writeFile(CONFIG_PATH, JSON.stringify({ ...firebaseConfig, emulators }));
+  const functions = [{ codebase: 'default' }, ...extraCodebases].map((codebase) => ({
+    ...firebaseConfig.functions,
+    ...codebase,
+  }));
+  await writeFile(CONFIG_PATH, JSON.stringify({ ...firebaseConfig, functions, emulators }));
   await writeDotenvFile('.env.local', FUNCTION_PARAMETERS);
   await writeDotenvFile('.secret.local', FUNCTION_SECRETS);
 }
 
 /** Resolves once the Auth, Firestore and Functions emulators answer. */
-export async function startEmulators(): Promise<ChildProcess> {
-  await writeConfigFiles();
+export async function startEmulators(extraCodebases: Codebase[]): Promise<ChildProcess> {
+  await writeConfigFiles(extraCodebases);
   // The CLI locates a running suite through a file in TMPDIR, so each set of ports has its own.
   const temporaryDirectory = path.join(tmpdir(), `tresen-${getPort('app')}`);
   await mkdir(temporaryDirectory, { recursive: true });

@@ -1,7 +1,7 @@
 import type { ChildProcess } from 'node:child_process';
 
 import { BACKEND_PORT_NAMES } from '../settings';
-import { assertPrerequisites, startEmulators } from './emulators';
+import { assertPrerequisites, startEmulators, type Codebase } from './emulators';
 import { buildFunctions } from './functionsBundle';
 import { assertPortsFree, startHttpServer } from './servers';
 import { ensureTlsCertificate } from './tlsCertificate';
@@ -11,7 +11,7 @@ import { startPushSimulator } from '../simulators/push/startPushSimulator';
 import { startWhatsappSimulator } from '../simulators/whatsapp/startWhatsappSimulator';
 
 /** Starts the provider simulators in this process, and the emulators as the returned child process. */
-export async function startBackend(): Promise<ChildProcess> {
+export async function startBackend(extraCodebases: Codebase[] = []): Promise<ChildProcess> {
   assertPrerequisites();
   await assertPortsFree(BACKEND_PORT_NAMES);
   await ensureTlsCertificate();
@@ -23,5 +23,5 @@ export async function startBackend(): Promise<ChildProcess> {
     startPhoneSimulator(),
     startPushSimulator(),
   ]);
-  return startEmulators();
+  return startEmulators(extraCodebases);
 }
