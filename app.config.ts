@@ -25,6 +25,8 @@ const config: ExpoConfig = {
       ...permissionTexts.ios,
       // A call keeps its audio while another app is in front.
       UIBackgroundModes: ['audio'],
+      // In landscape, an iPhone's keyboard leaves no room for the composer. iPads have their own key.
+      UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'],
     },
   },
   android: {

@@ -7,7 +7,8 @@ import { getFirestore } from 'firebase/firestore';
 import { createElement } from 'react';
 
 import { App } from '@/app/App';
-import { parseSettings } from '@/lib/settings';
+import { MissingSettingsScreen } from '@/app/MissingSettingsScreen';
+import { parseSettings, type Settings } from '@/lib/settings';
 import { createCoreServices } from '@/services/createCoreServices';
 import { createNativeCallPort } from '@/services/device/calls/createNativeCallPort';
 import { createNativeFilePort } from '@/services/device/files/createNativeFilePort';
@@ -21,21 +22,26 @@ const settings = parseSettings({
   EXPO_PUBLIC_FUNCTIONS_REGION: process.env.EXPO_PUBLIC_FUNCTIONS_REGION,
 });
 
-const firebaseApp = initializeApp({ apiKey: settings.apiKey, projectId: settings.projectId });
+function createServices({ apiKey, projectId, functionsUrl }: Settings): Services {
+  const firebaseApp = initializeApp({ apiKey, projectId });
+  const coreServices = createCoreServices({
+    auth: initializeAuth(firebaseApp, { persistence: getReactNativePersistence(AsyncStorage) }),
+    firestore: getFirestore(firebaseApp),
+    functionsUrl,
+    databaseName: 'tresen.db',
+  });
+  return {
+    ...coreServices,
+    calls: createNativeCallPort(),
+    files: createNativeFilePort(),
+    push: createNativePushPort(coreServices.connectivity),
+  };
+}
 
-const coreServices = createCoreServices({
-  auth: initializeAuth(firebaseApp, { persistence: getReactNativePersistence(AsyncStorage) }),
-  firestore: getFirestore(firebaseApp),
-  functionsUrl: settings.functionsUrl,
-  databaseName: 'tresen.db',
-});
-
-const services: Services = {
-  ...coreServices,
-  calls: createNativeCallPort(),
-  files: createNativeFilePort(),
-  push: createNativePushPort(coreServices.connectivity),
-};
-
-void preventAutoHideAsync();
-registerRootComponent(() => createElement(App, { services }));
+if ('missingNames' in settings) {
+  registerRootComponent(() => createElement(MissingSettingsScreen, settings));
+} else {
+  const services = createServices(settings);
+  void preventAutoHideAsync();
+  registerRootComponent(() => createElement(App, { services }));
+}

@@ -9,8 +9,9 @@ export interface Settings {
   functionsUrl: string;
 }
 
-/** Throws an error that names every missing variable. */
-export function parseSettings(variables: Record<SettingName, string | undefined>): Settings {
+export function parseSettings(
+  variables: Record<SettingName, string | undefined>,
+): Settings | { missingNames: string[] } {
   const {
     EXPO_PUBLIC_FIREBASE_API_KEY: apiKey,
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: projectId,
@@ -20,7 +21,7 @@ export function parseSettings(variables: Record<SettingName, string | undefined>
     const missingNames = Object.entries(variables).flatMap(([name, value]) =>
       value ? [] : [name],
     );
-    throw new Error(`Missing build settings: ${missingNames.join(', ')}. See .env.example.`);
+    return { missingNames };
   }
   return { apiKey, projectId, functionsUrl: `https://${region}-${projectId}.cloudfunctions.net` };
 }

@@ -1,10 +1,12 @@
 import { createContext, type RefObject } from 'react';
 
 import type { Draft } from '@/services/cache/drafts';
+import type { OutboxItem } from '@/services/cache/outbox';
 
 /** What a timeline entry can ask of the composer beneath it. */
 export interface ComposerControls {
-  restoreDraft: (draft: Draft) => void;
+  rewriteMessage: (draft: Draft) => void;
+  cancelSend: (item: OutboxItem) => void;
   openTemplatePicker: () => void;
 }
 

@@ -6,6 +6,7 @@ import { getFunctions } from 'firebase/functions';
 import { createFirebaseAuthApi } from './api/firebaseAuthApi';
 import { createFirebaseFunctionsApi } from './api/firebaseFunctionsApi';
 import { createFirestoreDocumentApi } from './api/firestoreDocumentApi';
+import { reconnectFirestoreOnResume } from './api/firestoreReconnection';
 import { createCache } from './cache/cache';
 import { createExpoAudioPort } from './device/files/createExpoAudioPort';
 import { createNetInfoConnectivity } from './device/netInfoConnectivity';
@@ -33,13 +34,15 @@ export function createCoreServices({
 }: CoreSettings): CoreServices {
   const documents = createFirestoreDocumentApi(firestore);
   const cache = createCache(openDatabaseAsync(databaseName));
+  const connectivity = createNetInfoConnectivity();
+  reconnectFirestoreOnResume(firestore, connectivity);
   return {
     auth: createFirebaseAuthApi(auth),
     documents,
     functions: createFirebaseFunctionsApi(getFunctions(auth.app), functionsUrl),
     cache,
     subscriptionState: createSubscriptionState(documents, cache),
-    connectivity: createNetInfoConnectivity(),
+    connectivity,
     audio: createExpoAudioPort(),
   };
 }

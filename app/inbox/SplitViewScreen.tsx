@@ -8,6 +8,7 @@ import { ChannelsIllustration } from '@/components/inbox/ChannelsIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useOpenConversation } from '@/hooks/conversation/useOpenConversation';
 import { useIsTablet } from '@/hooks/useIsTablet';
+import { resetDrafts } from '@/stores/draftStore';
 import { getTargetKey, resetInbox, selectConversation, useInboxStore } from '@/stores/inboxStore';
 
 import { TabNavigator } from '../navigation/TabNavigator';
@@ -21,6 +22,7 @@ export function SplitViewScreen(): ReactElement {
   const openConversation = useOpenConversation();
 
   useEffect(() => resetInbox, []);
+  useEffect(() => resetDrafts, []);
 
   // A rotation to phone width turns the selected conversation into a screen.
   useEffect(() => {

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountGroup } from '@/components/account/AccountGroup';
+import { NotificationPermissionNotice } from '@/components/push/NotificationPermissionNotice';
 import { LanguageRow } from '@/components/settings/LanguageRow';
 import { NotificationToggle } from '@/components/settings/NotificationToggle';
 import { ProfilePanel } from '@/components/settings/ProfilePanel';
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactElement {
       <ScrollContent>
         <ProfilePanel />
         <OfflineNotice />
+        <NotificationPermissionNotice />
         <ListGroup title={t('settings.preferences')}>
           <ListRow
             icon={UserRound}

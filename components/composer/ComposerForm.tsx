@@ -1,12 +1,13 @@
 import { useImperativeHandle, useState, type ReactElement } from 'react';
 
+import { useCancelSend } from '@/hooks/composer/useCancelSend';
 import { useComposer, type ComposerOptions } from '@/hooks/composer/useComposer';
 import { useComposerControls } from '@/hooks/composer/useComposerControls';
 
 import { CallOnlyNotice } from './CallOnlyNotice';
 import { ChannelUnavailableNotice } from './ChannelUnavailableNotice';
 import { ComposerToolbar } from './ComposerToolbar';
-import { TemplateForm } from './TemplateForm';
+import { PlaceholderForm } from './PlaceholderForm';
 import { TemplatePicker } from './TemplatePicker';
 import { TextComposer } from './TextComposer';
 import { WindowEndedNotice } from './WindowEndedNotice';
@@ -14,6 +15,7 @@ import { WindowEndedNotice } from './WindowEndedNotice';
 /** Picks the input that fits the mode, the channel's state and the WhatsApp window. */
 export function ComposerForm(options: ComposerOptions): ReactElement {
   const composer = useComposer(options);
+  const cancelSend = useCancelSend(options.details.conversation.id);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { draft, recipient, channelState } = composer;
 
@@ -23,7 +25,11 @@ export function ComposerForm(options: ComposerOptions): ReactElement {
   }
 
   useImperativeHandle(useComposerControls(), () => ({
-    restoreDraft: composer.restoreDraft,
+    rewriteMessage: composer.rewriteMessage,
+    cancelSend(item) {
+      composer.setMode(item.type === 'note' ? 'note' : 'reply');
+      cancelSend(item);
+    },
     openTemplatePicker,
   }));
 
@@ -39,7 +45,7 @@ export function ComposerForm(options: ComposerOptions): ReactElement {
     }
     const chosenTemplate = composer.templates.find(({ id }) => id === draft.template?.id);
     if (chosenTemplate !== undefined) {
-      return <TemplateForm composer={composer} template={chosenTemplate} />;
+      return <PlaceholderForm composer={composer} template={chosenTemplate} />;
     }
     if (!composer.isFreeTextAllowed) {
       return <WindowEndedNotice composer={composer} onOpenTemplates={openTemplatePicker} />;

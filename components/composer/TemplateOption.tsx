@@ -7,7 +7,7 @@ import { chooseTemplate, getKnownParameters } from '@/hooks/composer/templateAct
 import type { ComposerState } from '@/hooks/composer/useComposer';
 import { playHaptic } from '@/lib/haptics';
 
-import { TemplatePreview } from './TemplatePreview';
+import { FilledTemplateText } from './FilledTemplateText';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -42,7 +42,7 @@ export function TemplateOption({
       <Text weight="semibold" numberOfLines={1}>
         {template.name}
       </Text>
-      <TemplatePreview
+      <FilledTemplateText
         body={toSingleLine(template.body)}
         parameters={getKnownParameters(composer)}
         variant="control"

@@ -36,7 +36,7 @@ export function TextComposer({ composer, onOpenTemplates }: TextComposerProps): 
     <>
       <TemplateSuggestions composer={composer} />
       <View
-        className={`rounded-[26px] border ${isNote ? 'border-warning bg-warning-tint' : 'border-border bg-canvas'}`}
+        className={`shrink rounded-[26px] border ${isNote ? 'border-warning bg-warning-tint' : 'border-border bg-canvas'}`}
       >
         {subject !== null && (
           <SubjectField subject={subject} onChange={(text) => updateDraft({ subject: text })} />
@@ -47,15 +47,15 @@ export function TextComposer({ composer, onOpenTemplates }: TextComposerProps): 
             onChange={(attachments) => updateDraft({ attachments })}
           />
         )}
-        <View className="flex-row items-end p-[3px]">
+        <View className="shrink flex-row items-end p-[3px]">
           {!isNote && <AttachButton picker={picker} />}
           <TextInput
             multiline
             aria-label={t(isNote ? 'composer.noteLabel' : 'composer.replyLabel')}
             placeholder={isNote ? t('composer.notePlaceholder') : replyPlaceholder}
             value={draft.body}
-            onChangeText={(body) => updateDraft({ body })}
-            className={`max-h-36 min-h-touch flex-1 py-2.5 pr-1 ${isNote ? 'pl-3.5' : 'pl-0'}`}
+            onChangeText={(body) => updateDraft({ body, template: null })}
+            className={`max-h-36 min-h-touch flex-1 self-stretch py-2.5 pr-1 ${isNote ? 'pl-3.5' : 'pl-0'}`}
           />
           {onOpenTemplates && (
             <IconButton

@@ -8,6 +8,9 @@ import type { Recipient } from '@/domain/models/conversation';
 import type { Message } from '@/domain/models/message';
 import { listRecipients } from '@/domain/rules/recipients';
 import { useComposerControls } from '@/hooks/composer/useComposerControls';
+import { isWhatsappWindowOpen } from '@/domain/rules/whatsappWindow';
+import { useConversation } from '@/hooks/conversation/useConversation';
+import { useNow } from '@/hooks/useNow';
 import { useRetryMessage } from '@/hooks/conversation/useRetryMessage';
 import { createEmptyDraft } from '@/services/cache/drafts';
 
@@ -26,10 +29,17 @@ export function FailedMessageFooter({
   const composerControls = useComposerControls();
   const { retryMessage, isPending } = useRetryMessage(message);
   const emailRecipient = listRecipients(contact).find(({ channel }) => channel === 'email');
-  const isWindowClosed = message.error === 'window_closed';
+  const { data: details } = useConversation({
+    contactId: contact.id,
+    conversationId: message.conversationId,
+  });
+  const now = useNow();
+  const isWindowClosed =
+    message.error === 'window_closed' &&
+    !isWhatsappWindowOpen(details?.conversation ?? null, message.address ?? '', now);
 
   function rewriteAsEmail(recipient: Recipient): void {
-    composerControls.current?.restoreDraft({
+    composerControls.current?.rewriteMessage({
       ...createEmptyDraft('reply'),
       body: message.body,
       attachments: message.attachments,

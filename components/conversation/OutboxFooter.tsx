@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCancelSend } from '@/hooks/conversation/useCancelSend';
+import { useComposerControls } from '@/hooks/composer/useComposerControls';
 import type { OutboxRow } from '@/services/cache/outbox';
 import { useAttachmentStore } from '@/stores/attachmentStore';
 
@@ -17,7 +17,7 @@ import { Touchable } from '../ui/Touchable';
 /** The state of a reply or note that is still on the device. */
 export function OutboxFooter({ outboxRow }: { outboxRow: OutboxRow }): ReactElement {
   const { t } = useTranslation();
-  const cancelSend = useCancelSend();
+  const composerControls = useComposerControls();
   const { item, attemptCount, refusal } = outboxRow;
   const channel = item.type === 'message' ? item.recipient.channel : null;
   const percent = useAttachmentStore((state) => state.uploadPercentByMessageId.get(item.id));
@@ -30,7 +30,7 @@ export function OutboxFooter({ outboxRow }: { outboxRow: OutboxRow }): ReactElem
           tone="error"
           icon={Pencil}
           label={t('common.edit')}
-          onPress={() => cancelSend(item)}
+          onPress={() => composerControls.current?.cancelSend(item)}
         />
       </SendFailure>
     );
@@ -47,7 +47,7 @@ export function OutboxFooter({ outboxRow }: { outboxRow: OutboxRow }): ReactElem
       {attemptCount === 0 && (
         <Touchable
           aria-label={t('conversation.cancelSend')}
-          onPress={() => cancelSend(item)}
+          onPress={() => composerControls.current?.cancelSend(item)}
           className="-my-[15px] min-h-touch min-w-touch justify-center pl-2"
         >
           <Text variant="label" color="accent">

@@ -14,6 +14,7 @@ const JOB_INTERVALS_SEC = {
   pollWhatsappTemplates: 300,
   expireInvites: 3600,
   purgeDeletedContacts: 3600,
+  purgeUnusedUploads: 3600,
 };
 
 /** The emulator has no scheduler, but it runs a scheduled function on request. */

@@ -8,6 +8,8 @@ export interface CallableContract<
   name: string;
   requestSchema: RequestSchema;
   responseSchema: ResponseSchema;
+  /** How long the app waits for the response. The default is 70 seconds. */
+  timeoutMs?: number;
 }
 
 export const emptySchema = z.object({});

@@ -11,6 +11,9 @@ export const CONVERSATION_ERROR_CODES = [
   'other_conversation_open',
 ] as const;
 
+/** These changes show before they are confirmed, so a failure must be reported soon. */
+const CHANGE_TIMEOUT_MS = 20_000;
+
 const conversationRequestSchema = z.object({ conversationId: idSchema });
 
 /** `lastSeenEntryId` is the conversation's `lastUnreadEntryId` as the agent saw it. */
@@ -26,6 +29,7 @@ export const assignConversationContract = {
     expectedAssigneeId: idSchema.nullable(),
   }),
   responseSchema: emptySchema,
+  timeoutMs: CHANGE_TIMEOUT_MS,
 } satisfies CallableContract;
 
 /** Leaving `open` is refused with `unseen_entry` if an entry arrived after `lastSeenEntryId`. */
@@ -33,6 +37,7 @@ export const changeConversationStatusContract = {
   name: 'changeConversationStatus',
   requestSchema: seenRequestSchema.extend({ status: conversationStatusSchema }),
   responseSchema: emptySchema,
+  timeoutMs: CHANGE_TIMEOUT_MS,
 } satisfies CallableContract;
 
 /** Changes nothing if an entry arrived after `lastSeenEntryId`. */
@@ -40,10 +45,12 @@ export const markConversationReadContract = {
   name: 'markConversationRead',
   requestSchema: seenRequestSchema,
   responseSchema: emptySchema,
+  timeoutMs: CHANGE_TIMEOUT_MS,
 } satisfies CallableContract;
 
 export const markConversationUnreadContract = {
   name: 'markConversationUnread',
   requestSchema: conversationRequestSchema,
   responseSchema: emptySchema,
+  timeoutMs: CHANGE_TIMEOUT_MS,
 } satisfies CallableContract;

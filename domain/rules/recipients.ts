@@ -12,6 +12,10 @@ export function isSameRecipient(first: Recipient, second: Recipient): boolean {
   return first.channel === second.channel && first.address === second.address;
 }
 
+export function hasRecipient(contact: Pick<Contact, 'identities'>, recipient: Recipient): boolean {
+  return listRecipients(contact).some((candidate) => isSameRecipient(candidate, recipient));
+}
+
 /**
  * The address that wrote last; failing that, another address on the last text channel; failing
  * that, any. Null means that the contact can only be called.

@@ -4,7 +4,7 @@ import {
   MAX_ATTACHMENT_COUNT,
 } from './attachmentLimits';
 import { isSendableWhatsappTemplate, listMissingPlaceholders } from './placeholders';
-import { isSameRecipient, listRecipients } from './recipients';
+import { hasRecipient } from './recipients';
 import { isWhatsappWindowOpen } from './whatsappWindow';
 import type { Attachment } from '../models/attachment';
 import type { Channel } from '../models/channel';
@@ -90,8 +90,7 @@ export function findContextError(content: OutboundContent, context: SendContext)
   if (context.contact.deletedAt !== null) {
     return 'contact_deleted';
   }
-  const recipients = listRecipients(context.contact);
-  if (!recipients.some((recipient) => isSameRecipient(recipient, content.recipient))) {
+  if (!hasRecipient(context.contact, content.recipient)) {
     return 'recipient_unknown';
   }
   if (context.channel?.state !== 'connected') {

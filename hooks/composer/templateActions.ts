@@ -6,8 +6,9 @@ import {
   listMissingPlaceholders,
 } from '@/domain/rules/placeholders';
 import { foldText } from '@/domain/rules/search';
+import { appendParagraph } from '@/services/cache/drafts';
 
-import { appendParagraph, type ComposerState } from './useComposer';
+import type { ComposerState } from './useComposer';
 
 const SLASH_COMMAND_PATTERN = /^\/(.{0,40})$/;
 

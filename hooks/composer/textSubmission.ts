@@ -2,6 +2,7 @@ import type { Attachment } from '@/domain/models/attachment';
 import type { SendError } from '@/domain/models/message';
 import { MAX_NOTE_LENGTH } from '@/domain/models/note';
 import { findLimitViolation, type LimitViolation } from '@/domain/rules/attachmentLimits';
+import { hasRecipient } from '@/domain/rules/recipients';
 import { countCharacters, findContentError, getMaxBodyLength } from '@/domain/rules/sendValidation';
 import { splitReply } from '@/domain/rules/splitReply';
 import { createEmptyDraft } from '@/services/cache/drafts';
@@ -49,8 +50,9 @@ export function prepareTextSubmission(composer: ComposerState): TextSubmission {
     ...sharedFields,
     ...part,
   }));
+  const contentError = messages.map(findContentError).find((error) => error !== null) ?? null;
   return {
-    error: messages.map(findContentError).find((error) => error !== null) ?? null,
+    error: hasRecipient(details.contact, recipient) ? contentError : 'recipient_unknown',
     limitViolation: findLimitViolation(channel, draft.attachments),
     length: countCharacters(body),
     maxLength: getMaxBodyLength(channel, []),

@@ -2,11 +2,18 @@ import { useState } from 'react';
 
 import type { Attachment } from '@/domain/models/attachment';
 import type { Recipient } from '@/domain/models/conversation';
-import { getDefaultRecipient, isSameRecipient, listRecipients } from '@/domain/rules/recipients';
+import { getDefaultRecipient, hasRecipient } from '@/domain/rules/recipients';
 import { createReplySubject } from '@/domain/rules/replySubject';
-import { isDraftEmpty, type ComposerMode, type Draft } from '@/services/cache/drafts';
+import {
+  EMPTY_DRAFTS,
+  isDraftEmpty,
+  mergeDrafts,
+  type ComposerMode,
+  type Draft,
+} from '@/services/cache/drafts';
+import { getDrafts, useDraftStore } from '@/stores/draftStore';
 
-import { useDrafts } from './useDrafts';
+import { useSaveDraft } from './useSaveDraft';
 import { usePresencePublisher } from './usePresencePublisher';
 import { useReplyRules, type ReplyRules } from './useReplyRules';
 import { useSendDraft, type OutboxContent } from './useSendDraft';
@@ -14,7 +21,6 @@ import type { ConversationDetails } from '../conversation/useConversation';
 
 export interface ComposerOptions {
   details: ConversationDetails;
-  storedDrafts: Record<ComposerMode, Draft>;
   initialRecipient: Recipient | undefined;
 }
 
@@ -31,49 +37,34 @@ export interface ComposerState extends ReplyRules {
   updateDraft: (changes: Partial<Draft>) => void;
   /** Adds to the reply draft, also if the agent has switched to a note in the meantime. */
   addAttachments: (attachments: Attachment[]) => void;
-  /** Appends the text and files of a cancelled or failed message to the draft of its mode. */
-  restoreDraft: (draft: Draft) => void;
+  /** Appends a failed message to the reply draft, and switches to the recipient of `draft`. */
+  rewriteMessage: (draft: Draft) => void;
   sendDraft: (contents: OutboxContent[], remainingDraft: Draft) => void;
 }
 
-export function appendParagraph(text: string, paragraph: string): string {
-  return [text.trim(), paragraph].filter((part) => part !== '').join('\n\n');
-}
-
-function mergeAttachments(current: Attachment[], added: Attachment[]): Attachment[] {
-  return [...new Map([...current, ...added].map((file) => [file.id, file])).values()];
-}
-
-/** The first of `candidates` that the contact still has, or else the default. */
+/** `selectedRecipient` while the contact has that address, or else the default. */
 function resolveRecipient(
   { contact, conversation }: ConversationDetails,
-  candidates: (Recipient | null)[],
+  selectedRecipient: Recipient | null,
 ): Recipient | null {
-  const recipients = listRecipients(contact);
-  const validCandidate = candidates.find(
-    (candidate) =>
-      candidate !== null && recipients.some((recipient) => isSameRecipient(recipient, candidate)),
-  );
-  return validCandidate ?? getDefaultRecipient(contact, conversation);
+  return selectedRecipient !== null && hasRecipient(contact, selectedRecipient)
+    ? selectedRecipient
+    : getDefaultRecipient(contact, conversation);
 }
 
-export function useComposer({
-  details,
-  storedDrafts,
-  initialRecipient,
-}: ComposerOptions): ComposerState {
+export function useComposer({ details, initialRecipient }: ComposerOptions): ComposerState {
   const { id: conversationId, emailThread } = details.conversation;
-  const draftState = useDrafts(conversationId, storedDrafts);
-  const { drafts, saveDraft } = draftState;
-  const hasOnlyNoteDraft = isDraftEmpty(storedDrafts.reply) && !isDraftEmpty(storedDrafts.note);
+  const drafts = useDraftStore((state) => state[conversationId] ?? EMPTY_DRAFTS);
+  const saveDraft = useSaveDraft(conversationId);
+  const hasOnlyNoteDraft = isDraftEmpty(drafts.reply) && !isDraftEmpty(drafts.note);
   const [mode, setMode] = useState<ComposerMode>(hasOnlyNoteDraft ? 'note' : 'reply');
   const [selectedRecipient, setSelectedRecipient] = useState(initialRecipient ?? null);
 
   const draftRecipient = isDraftEmpty(drafts.reply) ? null : drafts.reply.recipient;
-  const recipient = resolveRecipient(details, [draftRecipient, selectedRecipient]);
+  const recipient = draftRecipient ?? resolveRecipient(details, selectedRecipient);
   const defaultSubject = emailThread === null ? '' : createReplySubject(emailThread.subject);
   const replyRules = useReplyRules(details, recipient);
-  const sendDraft = useSendDraft(conversationId, draftState);
+  const sendDraft = useSendDraft(conversationId);
   const { reportTyping, reportIdle } = usePresencePublisher(conversationId);
 
   return {
@@ -102,19 +93,19 @@ export function useComposer({
       }
     },
     addAttachments(added) {
+      const { reply } = getDrafts(conversationId);
       saveDraft({
-        ...drafts.reply,
-        recipient,
-        attachments: [...drafts.reply.attachments, ...added],
+        ...reply,
+        recipient: isDraftEmpty(reply) ? recipient : reply.recipient,
+        attachments: [...reply.attachments, ...added],
       });
     },
-    restoreDraft(restored) {
-      const current = drafts[restored.mode];
-      setMode(restored.mode);
+    rewriteMessage(messageDraft) {
+      setMode('reply');
       saveDraft({
-        ...restored,
-        body: appendParagraph(current.body, restored.body),
-        attachments: mergeAttachments(current.attachments, restored.attachments),
+        ...mergeDrafts(drafts.reply, messageDraft),
+        recipient: messageDraft.recipient,
+        template: null,
       });
     },
     sendDraft(contents, remainingDraft) {

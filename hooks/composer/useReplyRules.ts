@@ -39,7 +39,7 @@ export function useReplyRules(
     .sort((first, second) => first.name.localeCompare(second.name));
 
   return {
-    // Until the channels are cached, the server's check stands in for this one.
+    // Until the channels are cached, only the server checks the state.
     channelState: channels ? (channel?.state ?? 'not_connected') : 'connected',
     isFreeTextAllowed,
     windowRemainingMs: windowEnd === null ? null : windowEnd - now,

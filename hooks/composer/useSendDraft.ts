@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { playHaptic } from '@/lib/haptics';
 import { writeDraft, type Draft } from '@/services/cache/drafts';
 import { addOutboxItem, type OutboxMessage, type OutboxNote } from '@/services/cache/outbox';
+import { getDrafts, setDraft } from '@/stores/draftStore';
 import { showErrorToast } from '@/stores/toastStore';
 
-import type { DraftState } from './useDrafts';
 import { useServices } from '../useServices';
 
 type GeneratedField = 'id' | 'conversationId' | 'createdAt';
@@ -16,17 +16,16 @@ export type OutboxContent = Omit<OutboxMessage, GeneratedField> | Omit<OutboxNot
 /** Returns a function that moves `contents` from the draft to the outbox, leaving `remainingDraft`. */
 export function useSendDraft(
   conversationId: string,
-  { drafts, showDraft }: DraftState,
 ): (contents: OutboxContent[], remainingDraft: Draft) => void {
   const { cache } = useServices();
   // Two taps within one render share this id, so the second adds nothing.
   const [id, setId] = useState(randomUUID);
 
   return (contents, remainingDraft) => {
-    const sentDraft = drafts[remainingDraft.mode];
+    const sentDraft = getDrafts(conversationId)[remainingDraft.mode];
     playHaptic('send');
     setId(randomUUID());
-    showDraft(remainingDraft);
+    setDraft(conversationId, remainingDraft);
     cache
       .write(['outbox', 'drafts'], async (database) => {
         for (const [index, content] of contents.entries()) {
@@ -36,7 +35,7 @@ export function useSendDraft(
         await writeDraft(database, conversationId, remainingDraft);
       })
       .catch((error: unknown) => {
-        showDraft(sentDraft);
+        setDraft(conversationId, sentDraft);
         showErrorToast(error);
       });
   };

@@ -30,17 +30,21 @@ async function readConversationDetails(
     return { contact, conversation, isNew: false };
   }
   // After the first send, the contact's update can arrive before the conversation does.
-  const isAboutToArrive = contact.conversationId === target.conversationId;
-  if (!isAboutToArrive && getNextConversationId(contact) !== target.conversationId) {
+  const isSyncPending = contact.conversationId === target.conversationId;
+  if (!isSyncPending && getNextConversationId(contact) !== target.conversationId) {
     return null;
   }
   const previous =
     contact.conversationId === null
       ? null
       : await readConversation(database, contact.conversationId);
+  if (previous !== null && previous.status !== 'closed') {
+    // The customer wrote first. The server would add the reply to this conversation.
+    return { contact, conversation: previous, isNew: false };
+  }
   return {
     contact,
-    isNew: !isAboutToArrive,
+    isNew: !isSyncPending,
     conversation: buildConversation({
       id: target.conversationId,
       workspaceId: contact.workspaceId,

@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { PushMessage } from '@/domain/models/push';
@@ -16,6 +17,7 @@ export function usePushMessages(): void {
   const isAppActive = useIsAppActive();
   const visibleConversationId = useVisibleConversationId();
   const openConversation = useOpenConversation();
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
 
   // In the foreground, a call rings in the app itself.
   const shouldShow = useEffectEvent(
@@ -24,6 +26,7 @@ export function usePushMessages(): void {
   );
   const handleTap = useEffectEvent(({ agentId, contactId, conversationId }: PushMessage) => {
     if (agentId === agent.id) {
+      dismissSheets();
       openConversation({ contactId, conversationId });
     }
   });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { selectCount } from '@/services/cache/database';
+import { countOutboxItems } from '@/services/cache/outbox';
 import { signOut } from '@/services/session/signOut';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { showErrorToast } from '@/stores/toastStore';
@@ -13,9 +13,7 @@ export function useSignOut(): () => void {
   const services = useServices();
 
   async function confirmSignOut(): Promise<void> {
-    const count = await services.cache.read((database) =>
-      selectCount(database, 'SELECT count(*) AS count FROM outbox'),
-    );
+    const count = await services.cache.read(countOutboxItems);
     requestConfirmation({
       title: t('common.signOut.title'),
       message: count > 0 ? t('common.signOut.unsent', { count }) : t('common.signOut.message'),

@@ -10,7 +10,9 @@ export function createFirebaseFunctionsApi(functions: Functions, baseUrl: string
 
   return {
     async call(contract, request) {
-      const callFunction = httpsCallableFromURL(functions, getUrl(contract.name));
+      const callFunction = httpsCallableFromURL(functions, getUrl(contract.name), {
+        timeout: contract.timeoutMs,
+      });
       const response = await callFunction(request).catch(throwAppError);
       return contract.responseSchema.parse(response.data);
     },

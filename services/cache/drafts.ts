@@ -15,24 +15,43 @@ export const draftSchema = z.object({
   subject: z.string().nullable(),
   /** A template whose placeholders the agent is filling in. */
   template: messageTemplateSchema.nullable(),
-  attachments: z.array(attachmentSchema).default([]),
+  attachments: z.array(attachmentSchema),
 });
 
 export type Draft = z.infer<typeof draftSchema>;
 export type ComposerMode = Draft['mode'];
+export type Drafts = Record<ComposerMode, Draft>;
 
 export function createEmptyDraft(mode: ComposerMode): Draft {
   return { mode, body: '', recipient: null, subject: null, template: null, attachments: [] };
 }
 
-export function isDraftEmpty(draft: Draft): boolean {
-  return draft.body.trim() === '' && draft.template === null && draft.attachments.length === 0;
+export const EMPTY_DRAFTS: Drafts = {
+  reply: createEmptyDraft('reply'),
+  note: createEmptyDraft('note'),
+};
+
+export function isDraftEmpty({ body, subject, template, attachments }: Draft): boolean {
+  return `${subject ?? ''}${body}`.trim() === '' && template === null && attachments.length === 0;
 }
 
-export async function readDrafts(
-  database: Database,
-  conversationId: string,
-): Promise<Record<ComposerMode, Draft>> {
+export function appendParagraph(text: string, paragraph: string): string {
+  return [text.trim(), paragraph].filter((part) => part !== '').join('\n\n');
+}
+
+/** Appends the text and files of `added`. A draft in progress keeps its recipient and subject. */
+export function mergeDrafts(current: Draft, added: Draft): Draft {
+  const attachmentsById = new Map(
+    [...current.attachments, ...added.attachments].map((file) => [file.id, file]),
+  );
+  return {
+    ...(isDraftEmpty(current) ? added : current),
+    body: appendParagraph(current.body, added.body),
+    attachments: [...attachmentsById.values()],
+  };
+}
+
+export async function readDrafts(database: Database, conversationId: string): Promise<Drafts> {
   const drafts = await selectData(
     database,
     draftSchema,

@@ -5,7 +5,7 @@ import { attachmentSchema } from '@/domain/models/attachment';
 import { epochMsSchema, idSchema } from '@/domain/models/common';
 import { sendErrorSchema, type SendError } from '@/domain/models/message';
 
-import { createJsonColumn, JSON_LIST, selectRows, type Database } from './database';
+import { createJsonColumn, JSON_LIST, selectCount, selectRows, type Database } from './database';
 
 const outboxFields = {
   id: idSchema,
@@ -116,4 +116,9 @@ export async function readOutboxStatus(database: Database): Promise<OutboxStatus
     'SELECT count(*) AS waitingCount, max(attempt_count) > 1 AS isDelayed FROM outbox WHERE refusal IS NULL';
   const [status] = await database.getAllAsync(sql, []);
   return outboxStatusSchema.parse(status);
+}
+
+/** Includes refused items. */
+export function countOutboxItems(database: Database): Promise<number> {
+  return selectCount(database, 'SELECT count(*) AS count FROM outbox');
 }

@@ -2,7 +2,7 @@ import { agentSchema, type Agent } from '@/domain/models/agent';
 import { workspaceSchema, type Workspace } from '@/domain/models/workspace';
 import { getAgentPath, getWorkspacePath } from '@/domain/paths';
 
-import { clearDeviceData } from './clearDeviceData';
+import { clearDeviceData, unregisterPush } from './clearDeviceData';
 import type { AuthUser } from '../api/authApi';
 import type { SyncedDocument } from '../api/documentApi';
 import type { Database } from '../cache/database';
@@ -155,6 +155,8 @@ export async function watchSession(
       membershipWatcher?.abort();
       if (user === null) {
         onSession({ status: 'signed_out' });
+        // Also when Auth ends the session, as after a password reset for a lost phone.
+        unregisterPush(services);
         await writeCachedDocument(cache, CACHED_USER, null);
       } else {
         membershipWatcher = createChildController(signal);

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildTemplate } from '@/dev/seed/builders';
+import { buildContactIdentity } from '@/domain/models/contact';
 import { getEntriesPath } from '@/domain/paths';
 
 import { putMessage } from '../../support/fakes/testConversations';
@@ -138,6 +139,45 @@ describe('drafts', () => {
     await pressButton('Send');
 
     expect(shop.listSends()).toMatchObject([{ recipient: WHATSAPP_RECIPIENT }]);
+  });
+
+  it('keeps its channel when a cancelled reply on another joins it', async () => {
+    const { services } = await openTestConversation();
+    await act(async () => services.connectivity.setOnline(false));
+    await sendReply('For WhatsApp');
+    await pressButton('Reply channel: WhatsApp');
+    await pressElement('radio', /E-mail/);
+    await fillField('Subject', 'Your voucher');
+
+    await pressButton('Cancel sending');
+
+    await screen.findByDisplayValue('For WhatsApp');
+    expect(screen.getByLabelText('Subject')).toHaveDisplayValue('Your voucher');
+  });
+
+  it('is not redirected when a colleague removes its address', async () => {
+    const shop = await openTestConversation();
+    await fillField('Reply', 'For WhatsApp');
+
+    await act(async () =>
+      shop.patchDocument('contacts/mara', { identities: [buildContactIdentity(EMAIL_RECIPIENT)] }),
+    );
+
+    expect(await screen.findByText('The contact no longer has this address')).toBeVisible();
+  });
+
+  it('moves from a new conversation to the one that the customer reopens meanwhile', async () => {
+    const shop = await openTestConversation();
+    await act(async () => shop.patchDocument('conversations/mara_1', { status: 'closed' }));
+    await pressButton('Open contact Mara Keller');
+    await pressButton(/Message/);
+    await screen.findByText('Start the conversation');
+    await fillField('Reply', 'We have news');
+
+    await act(async () => shop.patchDocument('conversations/mara_1', { status: 'open' }));
+
+    await screen.findByRole('button', { name: 'Status: Open' });
+    expect(await screen.findByLabelText('Reply')).toHaveDisplayValue('We have news');
   });
 
   it('is kept when the composer locks at the end of the window', async () => {

@@ -9,6 +9,7 @@ import {
 import { retryMessageContract } from '@/domain/callables/messages';
 import { getWorkspacePath } from '@/domain/paths';
 
+import { putMessage } from '../../support/fakes/testConversations';
 import { createTestShop, WORKSPACE_ID } from '../../support/fakes/testShop';
 import { openTestConversation } from '../../support/screens/conversation';
 import { pressButton, pressElement } from '../../support/screens/renderApp';
@@ -162,6 +163,14 @@ describe('a failed reply', () => {
     await pressButton('Retry');
 
     expect(screen.getByText(/gets this message twice/)).toBeVisible();
+  });
+
+  it('offers Retry again once the customer has reopened the window', async () => {
+    const shop = await openWithFailedReply('window_closed');
+
+    await act(async () => putMessage(shop));
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
   });
 
   it('can go by e-mail once the WhatsApp window has ended', async () => {

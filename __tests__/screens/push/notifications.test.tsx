@@ -1,17 +1,14 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { NotificationPermissionNotice } from '@/components/push/NotificationPermissionNotice';
 import { deleteDeviceTokenContract } from '@/domain/callables/push';
 import { getDeviceTokensPath, type PushMessage } from '@/domain/models/push';
 import { getAgentPath } from '@/domain/paths';
-import { MemberContext } from '@/providers/MemberContext';
-import { ServicesProvider } from '@/providers/ServicesProvider';
 import { signOut } from '@/services/session/signOut';
 
 import { putConversation, putMessage } from '../../support/fakes/testConversations';
 import { createTestShop, type TestShop } from '../../support/fakes/testShop';
 import { openTestConversation, setWindowWidth } from '../../support/screens/conversation';
-import { pressButton, renderApp } from '../../support/screens/renderApp';
+import { pressButton, pressElement, renderApp } from '../../support/screens/renderApp';
 
 const MARA_PUSH: PushMessage = {
   type: 'message',
@@ -83,13 +80,8 @@ describe('registration', () => {
     const shop = createTestShop();
     shop.services.push.hasPermission = false;
 
-    render(
-      <ServicesProvider services={shop.services}>
-        <MemberContext value={shop}>
-          <NotificationPermissionNotice />
-        </MemberContext>
-      </ServicesProvider>,
-    );
+    renderApp(shop.services);
+    await pressElement('tab', 'Settings');
 
     expect(await screen.findByRole('button', { name: 'Open settings' })).toBeVisible();
   });

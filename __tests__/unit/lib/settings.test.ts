@@ -19,7 +19,7 @@ it('names every missing setting', () => {
     EXPO_PUBLIC_FUNCTIONS_REGION: undefined,
   };
 
-  expect(() => parseSettings(variables)).toThrow(
-    'EXPO_PUBLIC_FIREBASE_API_KEY, EXPO_PUBLIC_FUNCTIONS_REGION',
-  );
+  expect(parseSettings(variables)).toEqual({
+    missingNames: ['EXPO_PUBLIC_FIREBASE_API_KEY', 'EXPO_PUBLIC_FUNCTIONS_REGION'],
+  });
 });

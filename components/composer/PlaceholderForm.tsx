@@ -6,14 +6,15 @@ import type { Template } from '@/domain/models/template';
 import { listMissingPlaceholders } from '@/domain/rules/placeholders';
 import { applyTemplate, getKnownParameters } from '@/hooks/composer/templateActions';
 import type { ComposerState } from '@/hooks/composer/useComposer';
+import { formatPlaceholderLabel } from '@/lib/formatTemplates';
 
-import { formatPlaceholderName, TemplatePreview } from './TemplatePreview';
+import { FilledTemplateText } from './FilledTemplateText';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
 /** A chosen template's preview, with a field for each placeholder that the agent must fill. */
-export function TemplateForm({
+export function PlaceholderForm({
   composer,
   template,
 }: {
@@ -49,12 +50,12 @@ export function TemplateForm({
           <Text variant="caption" weight="semibold" color="accent">
             {t('conversation.templateLabel', { name: template.name })}
           </Text>
-          <TemplatePreview body={template.body} parameters={parameters} />
+          <FilledTemplateText body={template.body} parameters={parameters} />
         </View>
         {[...fieldNames].map((name) => (
           <TextField
             key={name}
-            label={formatPlaceholderName(name)}
+            label={formatPlaceholderLabel(name)}
             value={parameters[name] ?? ''}
             onChangeText={(value) => setParameter(name, value)}
             enterKeyHint="done"
