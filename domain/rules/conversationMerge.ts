@@ -34,7 +34,9 @@ function pickNewest<T extends { createdAt: number }>(first: T, second: T): T {
   return first.createdAt >= second.createdAt ? first : second;
 }
 
-function combineWindows(conversations: Conversation[]): Conversation['lastInboundWhatsappAt'] {
+export function combineWindows(
+  conversations: Conversation[],
+): Conversation['lastInboundWhatsappAt'] {
   const entries = conversations.flatMap((conversation) =>
     Object.entries(conversation.lastInboundWhatsappAt),
   );

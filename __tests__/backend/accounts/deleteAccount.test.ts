@@ -20,11 +20,9 @@ import { createTestWorkspace } from '../../support/backend/workspaces';
 
 const auth = getAuth(adminApp);
 
-async function requestDeletion(user, { isConfirmed = false, signedInAt = new Date() } = {}) {
-  const metadata = { lastSignInTime: signedInAt.toUTCString() };
-  await auth.deleteUser(user.id);
-  await auth.importUsers([{ uid: user.id, email: user.email, metadata }]);
-  return callFunction(deleteAccount, user, { isWorkspaceDeletionConfirmed: isConfirmed });
+function requestDeletion(user, { isConfirmed = false, signedInAt = Date.now() } = {}) {
+  const request = { isWorkspaceDeletionConfirmed: isConfirmed };
+  return callFunction(deleteAccount, { ...user, signedInAt }, request);
 }
 
 async function hasAccount(user) {
@@ -48,11 +46,14 @@ it('deletes an account without a workspace', async () => {
   expect(await hasAccount(user)).toBe(false);
 });
 
-it('refuses a user who has not signed in recently', async () => {
+it('refuses an old session, although the user has just signed in on another device', async () => {
   const user = await createTestUser();
+  const metadata = { lastSignInTime: new Date().toUTCString() };
+  await auth.deleteUser(user.id);
+  await auth.importUsers([{ uid: user.id, email: user.email, metadata }]);
 
   await expect(
-    requestDeletion(user, { signedInAt: subHours(Date.now(), 1) }),
+    requestDeletion(user, { signedInAt: subHours(Date.now(), 1).getTime() }),
   ).rejects.toMatchObject(buildRefusal('reauthentication_required'));
   expect(await hasAccount(user)).toBe(true);
 });

@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 
+import { getNotes } from '@/dev/seed/getNotes';
 import { buildMessage } from '@/domain/models/message';
 import { getWorkspacePath } from '@/domain/paths';
 import { attachmentStore } from '@/functions/src/attachments/firestoreAttachmentStore';
@@ -12,7 +13,6 @@ import {
   getContacts,
   getConversations,
   getMessages,
-  getNotes,
 } from '@/functions/src/core/collections';
 import { firestore } from '@/functions/src/core/firebaseAdmin';
 

@@ -2,11 +2,9 @@ import { subHours } from 'date-fns/subHours';
 
 import { buildMessagesChange, buildWebhookBody } from '@/dev/simulators/whatsapp/webhooks';
 import { isWhatsappWindowOpen } from '@/domain/rules/whatsappWindow';
-import {
-  getCallbackUrl,
-  MAX_WEBHOOK_BYTES,
-} from '@/functions/src/channels/whatsapp/whatsappWebhook';
+import { getCallbackUrl } from '@/functions/src/channels/whatsapp/whatsappWebhook';
 import { getConversations, getWorkspaces } from '@/functions/src/core/collections';
+import { MAX_WEBHOOK_BYTES } from '@/functions/src/core/webhooks';
 import { getReceipts } from '@/functions/src/routing/receipts';
 
 import {

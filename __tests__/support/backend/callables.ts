@@ -1,10 +1,13 @@
+import { getUnixTime } from 'date-fns/getUnixTime';
+
 /** Runs a callable in this process, as `caller` (null: signed out), against the emulated Firestore. */
 export function callFunction(
   callable,
-  caller: { id: string; email: string } | null,
+  caller: { id: string; email: string; signedInAt?: number } | null,
   data: unknown,
 ) {
-  const auth = caller === null ? undefined : { uid: caller.id, token: { email: caller.email } };
+  const token = { email: caller?.email, auth_time: getUnixTime(caller?.signedInAt ?? Date.now()) };
+  const auth = caller === null ? undefined : { uid: caller.id, token };
   return callable.run({ auth, data });
 }
 

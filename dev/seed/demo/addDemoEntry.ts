@@ -10,7 +10,8 @@ import { createCallPreview } from '@/domain/rules/callSummary';
 import { createMessagePreview, type SummaryEntry } from '@/domain/rules/conversationSummary';
 import { createReplySubject } from '@/domain/rules/replySubject';
 import { attachmentStore } from '@/functions/src/attachments/firestoreAttachmentStore';
-import { getCallLogs, getMessages, getNotes } from '@/functions/src/core/collections';
+import { getNotes } from '../getNotes';
+import { getCallLogs, getMessages } from '@/functions/src/core/collections';
 import { getReceiptReference } from '@/functions/src/routing/receipts';
 
 import { createDemoFile } from './demoFiles';

@@ -8,7 +8,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { z } from 'zod';
 
 import { deleteWorkspace } from './deleteWorkspace';
-import { requireUser } from '../core/authorization';
+import { requireUser, type User } from '../core/authorization';
 import { getAgents, getWorkspaces } from '../core/collections';
 import { defineCallable } from '../core/defineCallable';
 import { findDocument, requireDocument, retryOnConflict } from '../core/documents';
@@ -20,8 +20,8 @@ const MAX_SIGN_IN_AGE_MS = minutesToMilliseconds(5);
 
 const userNotFoundErrorSchema = z.object({ code: z.literal('auth/user-not-found') });
 
-async function assertRecentSignIn(uid: string): Promise<void> {
-  const { metadata } = await getAuth(adminApp)
+async function assertRecentSignIn({ uid, signedInAt }: User): Promise<void> {
+  await getAuth(adminApp)
     .getUser(uid)
     .catch((error: unknown) => {
       // An ID token stays valid for up to an hour after its account is deleted.
@@ -29,11 +29,11 @@ async function assertRecentSignIn(uid: string): Promise<void> {
         ? new AppError('unauthenticated', `User ${uid} does not exist`)
         : error;
     });
-  const isRecent = Date.now() - Date.parse(metadata.lastSignInTime) <= MAX_SIGN_IN_AGE_MS;
+  const isRecent = Date.now() - signedInAt <= MAX_SIGN_IN_AGE_MS;
   if (!isRecent) {
     throw new AppError(
       'reauthentication_required',
-      `User ${uid} has not signed in within MAX_SIGN_IN_AGE_MS (${MAX_SIGN_IN_AGE_MS})`,
+      `The session of user ${uid} is older than MAX_SIGN_IN_AGE_MS (${MAX_SIGN_IN_AGE_MS})`,
     );
   }
 }
@@ -78,10 +78,10 @@ export const deleteAccount = defineCallable({
   contract: deleteAccountContract,
   authorize: requireUser,
   options: { timeoutSeconds: 3600 },
-  handle: async ({ uid }, { isWorkspaceDeletionConfirmed }) => {
-    await assertRecentSignIn(uid);
-    await retryOnConflict(() => deleteMembership(uid, isWorkspaceDeletionConfirmed));
-    await getAuth(adminApp).deleteUser(uid);
+  handle: async (user, { isWorkspaceDeletionConfirmed }) => {
+    await assertRecentSignIn(user);
+    await retryOnConflict(() => deleteMembership(user.uid, isWorkspaceDeletionConfirmed));
+    await getAuth(adminApp).deleteUser(user.uid);
     return {};
   },
 });

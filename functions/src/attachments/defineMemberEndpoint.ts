@@ -9,7 +9,7 @@ import {
 } from 'firebase-functions/https';
 import { z } from 'zod';
 
-import { requireMember, type Member, type User } from '../core/authorization';
+import { requireMember, toUser, type Member, type User } from '../core/authorization';
 import { adminApp } from '../core/firebaseAdmin';
 import { toHttpsError } from '../core/httpsErrors';
 
@@ -30,8 +30,8 @@ async function findUser(request: Request): Promise<User | null> {
     return null;
   }
   try {
-    const { uid, email = null } = await getAuth(adminApp).verifyIdToken(idToken);
-    return { uid, email };
+    const token = await getAuth(adminApp).verifyIdToken(idToken);
+    return toUser(token.uid, token);
   } catch (error) {
     if (error instanceof FirebaseAuthError) {
       return null;

@@ -9,13 +9,12 @@ import { getAttachmentRecordReference } from './attachmentStore';
 import { attachmentStore } from './firestoreAttachmentStore';
 import { createConverter, findDocument, getCollection } from '../core/documents';
 import { firestore } from '../core/firebaseAdmin';
-import { processEach } from '../core/processEach';
+import { processPages } from '../core/processEach';
 
 export const UPLOAD_RETENTION_MS = milliseconds({ days: 7 });
 
 const UPLOADS_COLLECTION = 'uploads';
-const BATCH_SIZE = 2000;
-const CONCURRENCY = 10;
+const PAGING = { pageSize: 2000, concurrency: 10 };
 
 const uploadSchema = z.object({
   workspaceId: idSchema,
@@ -50,13 +49,11 @@ async function deleteUploadIfUnused({ workspaceId, attachmentId }: Upload): Prom
 }
 
 export async function deleteUnusedUploads(now: number): Promise<void> {
-  const expiredUploads = await firestore
+  const expiredUploads = firestore
     .collectionGroup(UPLOADS_COLLECTION)
     .withConverter(createConverter(uploadSchema))
-    .where('startedAt', '<=', now - UPLOAD_RETENTION_MS)
-    .limit(BATCH_SIZE)
-    .get();
-  await processEach(expiredUploads.docs, CONCURRENCY, deleteUploadIfUnused);
+    .where('startedAt', '<=', now - UPLOAD_RETENTION_MS);
+  await processPages(expiredUploads, PAGING, deleteUploadIfUnused);
 }
 
 export const purgeUnusedUploads = onSchedule(

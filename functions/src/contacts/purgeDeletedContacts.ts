@@ -10,11 +10,10 @@ import { attachmentStore } from '../attachments/firestoreAttachmentStore';
 import { getContacts, getMessages } from '../core/collections';
 import { createConverter, type StoredDocument } from '../core/documents';
 import { firestore } from '../core/firebaseAdmin';
-import { processEach } from '../core/processEach';
+import { processPages } from '../core/processEach';
 import { getReceipts } from '../routing/receipts';
 
-const CONTACTS_PER_RUN = 500;
-const CONTACT_CONCURRENCY = 5;
+const CONTACT_PAGING = { pageSize: 500, concurrency: 5 };
 export const PURGE_PAGE_SIZE = 100;
 
 type FileRemover = Pick<AttachmentStore, 'deleteFile'>;
@@ -70,16 +69,12 @@ export async function purgeExpiredContacts(
   now: number,
   store: FileRemover = attachmentStore,
 ): Promise<void> {
-  const expiredContacts = await firestore
+  const expiredContacts = firestore
     .collectionGroup('contacts')
     .withConverter(createConverter(contactSchema))
     .where('mergedIntoId', '==', null)
-    .where('deletedAt', '<=', subDays(now, CONTACT_PURGE_DELAY_DAYS).getTime())
-    .limit(CONTACTS_PER_RUN)
-    .get();
-  await processEach(expiredContacts.docs, CONTACT_CONCURRENCY, (contact) =>
-    purgeContact(contact, store),
-  );
+    .where('deletedAt', '<=', subDays(now, CONTACT_PURGE_DELAY_DAYS).getTime());
+  await processPages(expiredContacts, CONTACT_PAGING, (contact) => purgeContact(contact, store));
 }
 
 export const purgeDeletedContacts = onSchedule(

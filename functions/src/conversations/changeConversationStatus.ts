@@ -22,13 +22,17 @@ export const changeConversationStatus = defineCallable({
         );
       }
       const batch = firestore.batch();
-      if (status !== 'closed' && (await prepareReopening(batch, conversation)) !== conversation) {
+      const reopening = status === 'closed' ? null : await prepareReopening(batch, conversation);
+      if (reopening !== null && reopening.conversation !== conversation) {
         throw new AppError(
           'other_conversation_open',
           `Contact ${conversation.data.contactId} has another non-closed conversation`,
         );
       }
-      addGuardedUpdate(batch, conversation, getStatusChanges(status, Date.now()));
+      addGuardedUpdate(batch, conversation, {
+        ...reopening?.changes,
+        ...getStatusChanges(status, Date.now()),
+      });
       await batch.commit();
       return {};
     }),

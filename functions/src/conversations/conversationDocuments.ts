@@ -1,5 +1,6 @@
 import { AppError } from '@/domain/errors';
 import type { Conversation } from '@/domain/models/conversation';
+import { combineWindows } from '@/domain/rules/conversationMerge';
 import { FieldValue, type CollectionReference, type WriteBatch } from 'firebase-admin/firestore';
 
 import { getContacts, getConversations } from '../core/collections';
@@ -38,7 +39,7 @@ export async function requireConversation(
   return conversation;
 }
 
-/** Like `updateDocument`, for the conversation that `conversationId` leads to. */
+/** Like `updateDocument`, for the conversation that `conversationId` leads to, unless it is deleted. */
 export function updateConversation(
   workspaceId: string,
   conversationId: string,
@@ -46,13 +47,20 @@ export function updateConversation(
 ): Promise<Conversation> {
   return retryOnConflict(async () => {
     const conversation = await requireConversation(workspaceId, conversationId);
-    return commitGuardedUpdate(conversation, getChanges(conversation.data));
+    const isDeleted = conversation.data.deletedAt !== null;
+    return commitGuardedUpdate(conversation, isDeleted ? {} : getChanges(conversation.data));
   });
 }
 
 /** What an inbound message or a missed call does to its conversation. */
 export function getUnreadChanges(entryId: string): DocumentChanges<Conversation> {
   return { status: 'open', unreadCount: FieldValue.increment(1), lastUnreadEntryId: entryId };
+}
+
+interface Reopening {
+  conversation: StoredDocument<Conversation>;
+  /** The caller adds these to its update of `conversation`. */
+  changes: Partial<Conversation>;
 }
 
 /**
@@ -62,22 +70,23 @@ export function getUnreadChanges(entryId: string): DocumentChanges<Conversation>
 export async function prepareReopening(
   batch: WriteBatch,
   conversation: StoredDocument<Conversation>,
-): Promise<StoredDocument<Conversation>> {
+): Promise<Reopening> {
   const { id, workspaceId, contactId, status } = conversation.data;
   if (status !== 'closed') {
-    return conversation;
+    return { conversation, changes: {} };
   }
   const contact = await requireDocument(getContacts(workspaceId).doc(contactId));
   const currentId = contact.data.conversationId ?? id;
   if (currentId === id) {
     addGuard(batch, contact);
-    return conversation;
+    return { conversation, changes: {} };
   }
   const currentConversation = await requireConversation(workspaceId, currentId);
   if (currentConversation.data.status !== 'closed') {
-    return currentConversation;
+    return { conversation: currentConversation, changes: {} };
   }
   addGuard(batch, currentConversation);
   addGuardedUpdate(batch, contact, { conversationId: id });
-  return conversation;
+  const lastInboundWhatsappAt = combineWindows([conversation.data, currentConversation.data]);
+  return { conversation, changes: { lastInboundWhatsappAt } };
 }

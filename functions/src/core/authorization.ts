@@ -2,6 +2,8 @@ import { AppError } from '@/domain/errors';
 import type { Agent } from '@/domain/models/agent';
 import type { Workspace } from '@/domain/models/workspace';
 import { isSubscriptionGateOpen } from '@/domain/rules/subscriptionGate';
+import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
+import type { DecodedIdToken } from 'firebase-admin/auth';
 
 import { getAgents, getWorkspaces } from './collections';
 import { findDocument, requireDocument } from './documents';
@@ -9,12 +11,18 @@ import { findDocument, requireDocument } from './documents';
 export interface User {
   uid: string;
   email: string | null;
+  /** When the session that issued the ID token last authenticated. */
+  signedInAt: number;
 }
 
 /** An active agent of a workspace whose subscription gate is open. */
 export interface Member {
   agent: Agent;
   workspace: Workspace;
+}
+
+export function toUser(uid: string, token: DecodedIdToken): User {
+  return { uid, email: token.email ?? null, signedInAt: secondsToMilliseconds(token.auth_time) };
 }
 
 export function requireUser(user: User | null): User {

@@ -4,7 +4,6 @@ import { channelSchema, type Channel } from '@/domain/models/channel';
 import { contactSchema, type Contact } from '@/domain/models/contact';
 import { conversationSchema, type Conversation } from '@/domain/models/conversation';
 import { messageSchema, type Message } from '@/domain/models/message';
-import { noteSchema, type Note } from '@/domain/models/note';
 import { templateSchema, type Template } from '@/domain/models/template';
 import { workspaceSchema, type Workspace } from '@/domain/models/workspace';
 import { AGENTS_PATH, getEntriesPath, getWorkspacePath, WORKSPACES_PATH } from '@/domain/paths';
@@ -48,8 +47,4 @@ export function getCallLogs(
   conversationId: string,
 ): CollectionReference<CallLog> {
   return getCollection(getEntriesPath(workspaceId, conversationId, 'calls'), callLogSchema);
-}
-
-export function getNotes(workspaceId: string, conversationId: string): CollectionReference<Note> {
-  return getCollection(getEntriesPath(workspaceId, conversationId, 'notes'), noteSchema);
 }

@@ -3,7 +3,7 @@ import { AppError } from '@/domain/errors';
 import { onCall, type CallableFunction, type CallableOptions } from 'firebase-functions/https';
 import { z } from 'zod';
 
-import type { User } from './authorization';
+import { toUser, type User } from './authorization';
 import { toHttpsError } from './httpsErrors';
 
 interface CallableDefinition<
@@ -36,9 +36,7 @@ export function defineCallable<
     options,
     async ({ auth, data }) => {
       try {
-        const caller = await authorize(
-          auth ? { uid: auth.uid, email: auth.token.email ?? null } : null,
-        );
+        const caller = await authorize(auth ? toUser(auth.uid, auth.token) : null);
         const request = contract.requestSchema.safeParse(data);
         if (!request.success) {
           throw new AppError(

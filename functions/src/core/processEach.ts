@@ -1,4 +1,4 @@
-import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import pLimit from 'p-limit';
 
@@ -16,4 +16,19 @@ export async function processEach<T>(
       }),
     ),
   );
+}
+
+/** `processEach` over all pages of `query`. The cursor moves past documents that fail on every run. */
+export async function processPages<T>(
+  query: Query<T>,
+  { pageSize, concurrency }: { pageSize: number; concurrency: number },
+  processDocument: (data: T) => Promise<void>,
+): Promise<void> {
+  let pageQuery: Query<T> | undefined = query;
+  while (pageQuery !== undefined) {
+    const page: QueryDocumentSnapshot<T>[] = (await pageQuery.limit(pageSize).get()).docs;
+    await processEach(page, concurrency, processDocument);
+    const lastOfFullPage = page[pageSize - 1];
+    pageQuery = lastOfFullPage && query.startAfter(lastOfFullPage);
+  }
 }

@@ -18,7 +18,7 @@ export interface StatusUpdate {
 }
 
 /** `delivery_unconfirmed` means that nothing is known, so it never overrides a provider's report. */
-function getStatusChanges(message: Message, update: StatusUpdate): Partial<Message> {
+function getMessageStatusChanges(message: Message, update: StatusUpdate): Partial<Message> {
   const error = update.error ?? null;
   if (error === 'delivery_unconfirmed' && message.status !== 'queued') {
     return {};
@@ -34,7 +34,7 @@ function getMessageChanges(message: Message, update: StatusUpdate): Partial<Mess
   }
   const { providerMessageId } = update;
   return {
-    ...getStatusChanges(message, update),
+    ...getMessageStatusChanges(message, update),
     ...(providerMessageId !== undefined &&
       message.providerMessageId === null && { providerMessageId }),
   };
@@ -47,14 +47,17 @@ async function addFailureMark(
   isFailed: boolean,
 ): Promise<void> {
   const conversation = await requireConversation(message.workspaceId, message.conversationId);
+  if (conversation.data.deletedAt !== null) {
+    return;
+  }
   if (!isFailed) {
     addGuardedUpdate(batch, conversation, { failedMessageIds: FieldValue.arrayRemove(message.id) });
     return;
   }
-  const canReopen = (await prepareReopening(batch, conversation)) === conversation;
+  const reopening = await prepareReopening(batch, conversation);
   addGuardedUpdate(batch, conversation, {
     failedMessageIds: FieldValue.arrayUnion(message.id),
-    ...(canReopen && { status: 'open' }),
+    ...(reopening.conversation === conversation && { ...reopening.changes, status: 'open' }),
   });
 }
 
@@ -89,7 +92,7 @@ export function applyStatusUpdate(
     }
     await batch.commit();
     if (wasFailed && !isFailed) {
-      await recordReply(message);
+      await recordReply(message, null);
     }
     return message;
   });

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import type { ContactIdentity } from '@/domain/models/contact';
 import type { Message } from '@/domain/models/message';
 import { findContextError, type SendContext } from '@/domain/rules/sendValidation';
 import * as logger from 'firebase-functions/logger';
@@ -35,11 +36,21 @@ async function sendWithBackoff(attempt: SendAttempt): Promise<SendResult> {
   return result;
 }
 
-async function attemptSend(message: Message, context: SendContext): Promise<SendResult> {
-  const identity = context.contact.identities.find(
-    ({ channel, address }) => channel === message.channel && address === message.address,
+/** A WhatsApp user id stops being its identity's `address` once the number becomes known. */
+function findRecipientIdentity(
+  message: Message,
+  { contact }: SendContext,
+): ContactIdentity | undefined {
+  const identities = contact.identities.filter(({ channel }) => channel === message.channel);
+  return (
+    identities.find(({ address }) => address === message.address) ??
+    identities.find(({ providerUserIds }) => providerUserIds.some((id) => id === message.address))
   );
-  const recipient = { channel: message.channel, address: message.address ?? '' };
+}
+
+async function attemptSend(message: Message, context: SendContext): Promise<SendResult> {
+  const identity = findRecipientIdentity(message, context);
+  const recipient = { channel: message.channel, address: identity?.address ?? '' };
   const contextError = findContextError({ ...message, recipient }, context);
   if (contextError !== null || identity === undefined) {
     return { outcome: 'failed', error: contextError ?? 'recipient_unknown' };

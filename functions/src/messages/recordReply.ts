@@ -21,7 +21,11 @@ function summarizeReply(message: Message): SummaryEntry {
   };
 }
 
-function getReplyChanges(conversation: Conversation, message: Message): Partial<Conversation> {
+function getReplyChanges(
+  conversation: Conversation,
+  message: Message,
+  actingAgentId: string | null,
+): Partial<Conversation> {
   const summaryChanges = getSummaryChanges(conversation, summarizeReply(message));
   const isAlreadyRecorded = Object.keys(summaryChanges).length === 0;
   if (isAlreadyRecorded) {
@@ -30,13 +34,16 @@ function getReplyChanges(conversation: Conversation, message: Message): Partial<
   return {
     ...summaryChanges,
     channels: [...new Set([...conversation.channels, message.channel])],
-    assigneeId: conversation.assigneeId ?? message.authorAgentId,
+    assigneeId: conversation.assigneeId ?? actingAgentId,
   };
 }
 
-/** Updates the conversation's row, and assigns an unassigned conversation to the reply's author. */
-export async function recordReply(message: Message): Promise<void> {
+/**
+ * Updates the conversation's row, and assigns an unassigned conversation to `actingAgentId`, the
+ * agent who sent or retried the reply. Its author may have been removed since.
+ */
+export async function recordReply(message: Message, actingAgentId: string | null): Promise<void> {
   await updateConversation(message.workspaceId, message.conversationId, (conversation) =>
-    getReplyChanges(conversation, message),
+    getReplyChanges(conversation, message, actingAgentId),
   );
 }

@@ -8,11 +8,11 @@ import { SEND_OPTIONS } from './deliverMessage';
 import { recordReply } from './recordReply';
 import { createConverter, requireDocument } from '../core/documents';
 import { firestore } from '../core/firebaseAdmin';
-import { processEach } from '../core/processEach';
+import { processPages } from '../core/processEach';
 import { getReceiptReference } from '../routing/receipts';
 
 const STALL_TIMEOUT_MS = secondsToMilliseconds(SEND_OPTIONS.timeoutSeconds + 10);
-const BATCH_SIZE = 200;
+const PAGING = { pageSize: 200, concurrency: 10 };
 
 /** The function may have died after the provider took the message, so it is not sent again. */
 async function failStalledSend({ id, workspaceId, attemptNumber }: Message): Promise<void> {
@@ -22,18 +22,16 @@ async function failStalledSend({ id, workspaceId, attemptNumber }: Message): Pro
     attemptNumber,
     error: 'delivery_unconfirmed',
   });
-  await recordReply(message);
+  await recordReply(message, null);
 }
 
 export async function failStalledSends(now: number): Promise<void> {
-  const stalledMessages = await firestore
+  const stalledMessages = firestore
     .collectionGroup('messages')
     .withConverter(createConverter(messageSchema))
     .where('status', '==', 'queued')
-    .where('updatedAt', '<', Timestamp.fromMillis(now - STALL_TIMEOUT_MS))
-    .limit(BATCH_SIZE)
-    .get();
-  await processEach(stalledMessages.docs, 10, failStalledSend);
+    .where('updatedAt', '<', Timestamp.fromMillis(now - STALL_TIMEOUT_MS));
+  await processPages(stalledMessages, PAGING, failStalledSend);
 }
 
 export const recoverStalledSends = onSchedule('every 1 minutes', () =>

@@ -66,6 +66,6 @@ export const retryMessage = defineCallable({
   options: SEND_OPTIONS,
   handle: async (member, request) => {
     const queueResult = await retryOnConflict(() => queueNextAttempt(member, request));
-    return { message: await finishAttempt(queueResult) };
+    return { message: await finishAttempt(queueResult, member.agent.id) };
   },
 });

@@ -13,6 +13,6 @@ export const sendMessage = defineCallable({
   options: SEND_OPTIONS,
   handle: async (member, request) => {
     const queueResult = await retryOnConflict(() => queueMessage(member, request));
-    return { message: await finishAttempt(queueResult) };
+    return { message: await finishAttempt(queueResult, member.agent.id) };
   },
 });

@@ -7,8 +7,9 @@ import { formatNotification, type NotifiedEntry } from './formatNotification';
 import { PUSH_GATEWAY_URL } from './parameters';
 import { postNotifications } from './postNotifications';
 import { findSurvivingDocument } from '../conversations/conversationDocuments';
-import { getAgents, getContacts, getConversations, getWorkspaces } from '../core/collections';
+import { getContacts, getConversations, getWorkspaces } from '../core/collections';
 import { findDocument } from '../core/documents';
+import { listActiveAgents } from '../team/teamDocuments';
 
 interface PushEvent {
   type: PushMessage['type'];
@@ -22,8 +23,7 @@ async function listPushRecipients(
   workspaceId: string,
   assigneeId: string | null,
 ): Promise<Agent[]> {
-  const team = await getAgents().where('workspaceId', '==', workspaceId).get();
-  const activeAgents = team.docs.map((agent) => agent.data()).filter((agent) => agent.active);
+  const activeAgents = (await listActiveAgents(workspaceId)).map(({ data }) => data);
   const assignee = activeAgents.find((agent) => agent.id === assigneeId);
   return (assignee === undefined ? activeAgents : [assignee]).filter((agent) => agent.pushEnabled);
 }
@@ -65,6 +65,6 @@ export async function notifyAgents({
       }));
     }),
   );
-  const deadNotifications = await postNotifications(notificationsByAgent.flat());
-  await Promise.all(deadNotifications.map(({ tokenReference }) => tokenReference.delete()));
+  const unregisteredNotifications = await postNotifications(notificationsByAgent.flat());
+  await Promise.all(unregisteredNotifications.map(({ tokenReference }) => tokenReference.delete()));
 }

@@ -8,7 +8,7 @@ const MAX_NOTIFICATIONS_PER_REQUEST = 100;
 const REQUEST_TIMEOUT_MS = 15_000;
 
 /** The reasons with which APNs and FCM report a token that will never work again. */
-const DEAD_TOKEN_PATTERN = /Unregistered|ExpiredToken|NotRegistered|entity was not found/i;
+const UNREGISTERED_TOKEN_PATTERN = /Unregistered|ExpiredToken|NotRegistered|entity was not found/i;
 
 const responseSchema = z.object({
   logs: z.array(z.object({ notif_id: z.string().optional(), error: z.string() })),
@@ -38,22 +38,22 @@ async function postBatch<T extends PushNotification>(notifications: T[]): Promis
     logger.warn(`The push gateway reported ${failures.length} failed notifications`);
   }
   return failures
-    .filter((failure) => DEAD_TOKEN_PATTERN.test(failure.error))
+    .filter((failure) => UNREGISTERED_TOKEN_PATTERN.test(failure.error))
     .flatMap((failure) => notifications[Number(failure.notif_id)] ?? []);
 }
 
-/** Returns the notifications whose token is dead. A failed request is logged and not repeated. */
+/** Returns the notifications whose token is unregistered. A failed request is logged and not repeated. */
 export async function postNotifications<T extends PushNotification>(
   notifications: T[],
 ): Promise<T[]> {
-  const deadNotifications: T[] = [];
+  const unregisteredNotifications: T[] = [];
   for (let index = 0; index < notifications.length; index += MAX_NOTIFICATIONS_PER_REQUEST) {
     const batch = notifications.slice(index, index + MAX_NOTIFICATIONS_PER_REQUEST);
     try {
-      deadNotifications.push(...(await postBatch(batch)));
+      unregisteredNotifications.push(...(await postBatch(batch)));
     } catch (error) {
       logger.warn(`Posting ${batch.length} notifications failed`, error);
     }
   }
-  return deadNotifications;
+  return unregisteredNotifications;
 }

@@ -17,7 +17,7 @@ export const receiptSchema = z.object({
   entryId: idSchema,
   /** The identity address of an inbound entry's sender. */
   senderAddress: z.string().nullable(),
-  /** Set when the event raised `unreadCount`, and so deserves a push notification. */
+  /** Set when the event raised `unreadCount`, and so triggers a push notification. */
   unreadPreview: entryPreviewSchema.nullable(),
   storedAt: epochMsSchema,
 });

@@ -28,7 +28,7 @@ async function findCurrentTemplate(
 }
 
 /** The languages of one WhatsApp template share its name. */
-async function assertNameFree(workspaceId: string, request: SaveTemplateRequest): Promise<void> {
+async function assertNameUnique(workspaceId: string, request: SaveTemplateRequest): Promise<void> {
   const snapshot = await getTemplates(workspaceId).where('channel', '==', request.channel).get();
   const isTaken = snapshot.docs
     .map((document) => document.data())
@@ -71,7 +71,7 @@ export const saveTemplate = defineCallable({
       throw new AppError(bodyError, `The body of template ${templateId} is invalid`);
     }
     if (name !== template?.name) {
-      await assertNameFree(workspace.id, request);
+      await assertNameUnique(workspace.id, request);
     }
 
     if (template === null || template.providerTemplateId === null) {

@@ -37,8 +37,8 @@ async function addMissedCallWrites(
   conversation: StoredDocument<Conversation>,
   { callLog, storedAt }: CallTransition,
 ): Promise<void> {
-  const openConversation = await prepareReopening(batch, conversation);
-  addUpdate(batch, openConversation.reference, getUnreadChanges(callLog.id));
+  const { conversation: openConversation, changes } = await prepareReopening(batch, conversation);
+  addUpdate(batch, openConversation.reference, { ...changes, ...getUnreadChanges(callLog.id) });
   batch.create(getReceiptReference(callLog.workspaceId, 'phone', `${callLog.id} missed`), {
     contactId: openConversation.data.contactId,
     conversationId: openConversation.data.id,

@@ -7,7 +7,7 @@ import { ZodError } from 'zod';
 import { CALL_EVENT_SECRET } from './parameters';
 import { recordCallEvent } from './recordCallEvent';
 import { isCallEventSignatureValid } from './signatures';
-import { MAX_WEBHOOK_BYTES } from '../whatsapp/whatsappWebhook';
+import { MAX_WEBHOOK_BYTES } from '../../core/webhooks';
 
 /** Returns the HTTP status. Any other than 2xx blocks the gateway's queue until the event is accepted. */
 export async function handleCallWebhook(body: Buffer, signature: string): Promise<number> {

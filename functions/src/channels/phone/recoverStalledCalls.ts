@@ -10,11 +10,11 @@ import { advanceCallLog } from './advanceCallLog';
 import { getCallLogs } from '../../core/collections';
 import { createConverter } from '../../core/documents';
 import { firestore } from '../../core/firebaseAdmin';
-import { processEach } from '../../core/processEach';
+import { processPages } from '../../core/processEach';
 
 const RINGING_TIMEOUT_MS = minutesToMilliseconds(3);
 const CONNECTED_TIMEOUT_MS = secondsToMilliseconds(MAX_CALL_DURATION_SEC) + RINGING_TIMEOUT_MS;
-const BATCH_SIZE = 200;
+const PAGING = { pageSize: 200, concurrency: 10 };
 
 function getLostEventType({ outcome, direction }: CallLog): CallUpdate['type'] {
   if (outcome === 'answered') {
@@ -28,15 +28,13 @@ async function endCalls(
   timeoutMs: number,
   now: number,
 ): Promise<void> {
-  const stalledCalls = await firestore
+  const stalledCalls = firestore
     .collectionGroup('calls')
     .withConverter(createConverter(callLogSchema))
     .where('endedAt', '==', null)
     .where('outcome', '==', outcome)
-    .where('updatedAt', '<', Timestamp.fromMillis(now - timeoutMs))
-    .limit(BATCH_SIZE)
-    .get();
-  await processEach(stalledCalls.docs, 10, (callLog) =>
+    .where('updatedAt', '<', Timestamp.fromMillis(now - timeoutMs));
+  await processPages(stalledCalls, PAGING, (callLog) =>
     advanceCallLog(getCallLogs(callLog.workspaceId, callLog.conversationId).doc(callLog.id), {
       type: getLostEventType(callLog),
       timestamp: getUnixTime(now),

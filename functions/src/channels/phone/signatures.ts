@@ -1,6 +1,6 @@
 import { createHmac } from 'node:crypto';
 
-import { isSameSecret } from '../whatsapp/signatures';
+import { isSameSecret } from '../../core/webhooks';
 
 export function signCallEvent(body: string | Buffer, secret: string): string {
   return createHmac('sha256', secret).update(body).digest('base64url');

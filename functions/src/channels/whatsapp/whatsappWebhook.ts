@@ -7,9 +7,8 @@ import { storeEvents } from './inbound/storeEvents';
 import { markWebhookVerified } from './markWebhookVerified';
 import { PUBLIC_FUNCTIONS_URL } from './parameters';
 import { parseWebhook } from './parser/parseWebhook';
-import { isSameSecret, signWithAppSecret } from './signatures';
-
-export const MAX_WEBHOOK_BYTES = 4 * 1024 * 1024;
+import { signWithAppSecret } from './signatures';
+import { isSameSecret, MAX_WEBHOOK_BYTES } from '../../core/webhooks';
 
 const verificationQuerySchema = z.object({
   'hub.mode': z.literal('subscribe'),
