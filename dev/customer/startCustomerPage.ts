@@ -9,7 +9,7 @@ import { parseTypedPhone } from '@/domain/rules/addresses';
 import { FUNCTIONS_URL } from '../backend/addresses';
 import { startHttpServer } from '../backend/servers';
 import { buildMailAccount } from '../seed/connectEmailChannel';
-import { DEMO_EMAIL, DEMO_NUMBER } from '../seed/demo/demoScript';
+import { DEMO_SHOP } from '../seed/demo/demoScript';
 import { createMailbox, deliverMail, listSentMails } from '../simulators/mail/mailSimulatorClient';
 import { phoneSimulator } from '../simulators/phone/phoneSimulator';
 import { customerActionSchema } from '../simulators/phone/simulatedCall';
@@ -45,7 +45,7 @@ async function sendWhatsapp(account: WhatsappAccount, body: unknown): Promise<vo
 async function sendEmail(body: unknown): Promise<void> {
   const { email, name, subject, text, file } = emailSchema.parse(body);
   const attachments = file ? [{ ...file, bytes: Buffer.from(file.base64, 'base64') }] : [];
-  await deliverMail(DEMO_EMAIL, {
+  await deliverMail(DEMO_SHOP.email, {
     from: `${JSON.stringify(name)} <${email}>`,
     subject,
     text,
@@ -56,8 +56,8 @@ async function sendEmail(body: unknown): Promise<void> {
 async function readActivity(account: WhatsappAccount): Promise<object> {
   const [chatMessages, mails, calls] = await Promise.all([
     whatsappSimulator.listSentMessages(account),
-    listSentMails(DEMO_EMAIL),
-    phoneSimulator.listActiveCalls(DEMO_NUMBER),
+    listSentMails(DEMO_SHOP.email),
+    phoneSimulator.listActiveCalls(DEMO_SHOP.number),
   ]);
   return {
     whatsapp: chatMessages.map(({ customerAddress, type, text }) => ({
@@ -113,7 +113,7 @@ export async function startCustomerPage(account: WhatsappAccount): Promise<void>
   app.post('/calls', async (request, response) => {
     const { number } = callSchema.parse(request.body);
     response.json(
-      await phoneSimulator.callShop({ shopNumber: DEMO_NUMBER, customerNumber: number }),
+      await phoneSimulator.callShop({ shopNumber: DEMO_SHOP.number, customerNumber: number }),
     );
   });
   app.post('/calls/:callId/:action', async ({ params }, response) =>

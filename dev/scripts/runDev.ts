@@ -11,11 +11,12 @@ import { startBackend } from '../backend/startBackend';
 import { startCustomerPage } from '../customer/startCustomerPage';
 import { DEV_PASSWORD } from '../seed/createWorkspace';
 import { createDemoShop } from '../seed/demo/createDemoShop';
-import { DEMO_AGENTS, getDemoLogin } from '../seed/demo/demoScript';
+import { DEMO_AGENTS, DEMO_SHOP, getDemoLogin } from '../seed/demo/demoScript';
 
 function printSummary(): void {
   const logins = Object.entries(DEMO_AGENTS).map(
-    ([id, { role, locale }]) => `  Login          ${getDemoLogin(id)} (${role}, ${locale})`,
+    ([id, { role, locale }]) =>
+      `  Login          ${getDemoLogin(DEMO_SHOP, id)} (${role}, ${locale})`,
   );
   console.log(`
 Tresen is running. Ctrl-C stops it.
@@ -33,7 +34,7 @@ runScript(async () => {
   console.log('Starting the emulators and the demo shop...');
   const emulators = await startBackend();
   const expoServer = startExpoServer();
-  await startCustomerPage(await createDemoShop());
+  await startCustomerPage(await createDemoShop(DEMO_SHOP));
   startScheduledJobs();
   rebuildFunctionsOnChange();
   printSummary();

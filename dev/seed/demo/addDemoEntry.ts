@@ -15,10 +15,17 @@ import { getCallLogs, getMessages } from '@/functions/src/core/collections';
 import { getReceiptReference } from '@/functions/src/routing/receipts';
 
 import { createDemoFile } from './demoFiles';
-import { DEMO_AGENTS, DEMO_NUMBER, type DemoConversation, type DemoEntry } from './demoScript';
+import {
+  DEMO_AGENTS,
+  getDemoAgentUid,
+  type DemoConversation,
+  type DemoEntry,
+  type DemoShop,
+} from './demoScript';
 
 interface EntryContext {
   batch: WriteBatch;
+  shop: DemoShop;
   script: DemoConversation;
   conversation: Conversation;
 }
@@ -28,13 +35,13 @@ type EntryOfType<Type> = Extract<DemoEntry, { type: Type }>;
 const OUTBOUND_STATUSES = { whatsapp: 'read', email: 'sent' } as const;
 
 async function addMessage(
-  { batch, script, conversation }: EntryContext,
+  { batch, shop, script, conversation }: EntryContext,
   entry: EntryOfType<'message'>,
   createdAt: number,
 ): Promise<SummaryEntry> {
   const { workspaceId, contactId, id: conversationId } = conversation;
   const { channel, agentId, fileName } = entry;
-  const id = randomUUID();
+  const id = entry.fields.id ?? randomUUID();
   const address = (channel === 'email' ? script.email : script.number) ?? '';
   const subject = conversation.emailThread
     ? createReplySubject(conversation.emailThread.subject)
@@ -51,7 +58,7 @@ async function addMessage(
     subject: channel === 'email' ? subject : null,
     attachments: file ? [await attachmentStore.saveFile(workspaceId, file)] : [],
     ...(agentId && {
-      authorAgentId: agentId,
+      authorAgentId: getDemoAgentUid(shop, agentId),
       authorName: DEMO_AGENTS[agentId].displayName,
       status: OUTBOUND_STATUSES[channel],
     }),
@@ -59,14 +66,17 @@ async function addMessage(
   });
 
   batch.create(getMessages(workspaceId, conversationId).doc(id), message);
-  batch.create(getReceiptReference(workspaceId, agentId === null ? channel : 'outbox', id), {
-    contactId,
-    conversationId,
-    entryId: id,
-    senderAddress: address,
-    unreadPreview: null,
-    storedAt: createdAt,
-  });
+  // A replayed webhook and a retry look up the receipt.
+  if (agentId === null ? channel === 'whatsapp' : message.status === 'failed') {
+    batch.create(getReceiptReference(workspaceId, agentId === null ? channel : 'outbox', id), {
+      contactId,
+      conversationId,
+      entryId: id,
+      senderAddress: address,
+      unreadPreview: null,
+      storedAt: createdAt,
+    });
+  }
   return {
     preview: createMessagePreview(message),
     createdAt,
@@ -78,7 +88,7 @@ async function addMessage(
 }
 
 function addCall(
-  { batch, script, conversation }: EntryContext,
+  { batch, shop, script, conversation }: EntryContext,
   entry: EntryOfType<'call'>,
   startedAt: number,
 ): SummaryEntry {
@@ -89,12 +99,12 @@ function addCall(
     workspaceId: conversation.workspaceId,
     conversationId: conversation.id,
     direction,
-    fromNumber: direction === 'inbound' ? customerNumber : DEMO_NUMBER,
-    toNumber: direction === 'inbound' ? DEMO_NUMBER : customerNumber,
+    fromNumber: direction === 'inbound' ? customerNumber : shop.number,
+    toNumber: direction === 'inbound' ? shop.number : customerNumber,
     startedAt,
     endedAt: startedAt,
     outcome: 'answered',
-    agentId,
+    agentId: agentId && getDemoAgentUid(shop, agentId),
     authorName: agentId && DEMO_AGENTS[agentId].displayName,
     ...entry.fields,
   });
@@ -123,7 +133,7 @@ export async function addDemoEntry(
   const note = {
     id: randomUUID(),
     conversationId,
-    agentId,
+    agentId: getDemoAgentUid(context.shop, agentId),
     authorName: DEMO_AGENTS[agentId].displayName,
     body,
     createdAt,

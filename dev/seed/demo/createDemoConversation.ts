@@ -11,7 +11,7 @@ import { firestore } from '@/functions/src/core/firebaseAdmin';
 import { addIdentityClaims } from '@/functions/src/routing/identityIndex';
 
 import { addDemoEntry } from './addDemoEntry';
-import { DEMO_WORKSPACE_ID, type DemoConversation } from './demoScript';
+import { getDemoAgentUid, type DemoConversation, type DemoShop } from './demoScript';
 
 function listChannels(script: DemoConversation): ChannelType[] {
   const entries = script.entries.filter((entry) => entry.type !== 'note');
@@ -26,8 +26,11 @@ function buildIdentities(script: DemoConversation): ContactIdentity[] {
   });
 }
 
-export async function createDemoConversation(script: DemoConversation): Promise<Conversation> {
-  const fields = { workspaceId: DEMO_WORKSPACE_ID, createdAt: Date.now() };
+export async function createDemoConversation(
+  shop: DemoShop,
+  script: DemoConversation,
+): Promise<Conversation> {
+  const fields = { workspaceId: shop.workspaceId, createdAt: Date.now() };
   const contact = startNextConversation(
     buildContact({
       ...fields,
@@ -43,17 +46,20 @@ export async function createDemoConversation(script: DemoConversation): Promise<
     contactId: contact.id,
     channels: listChannels(script),
     status: script.status ?? 'open',
-    assigneeId: script.assigneeId ?? null,
+    assigneeId: script.assigneeId ? getDemoAgentUid(shop, script.assigneeId) : null,
     unreadCount: script.unreadCount ?? 0,
+    failedMessageIds: script.entries.flatMap((entry) =>
+      entry.type === 'message' && entry.fields.status === 'failed' ? (entry.fields.id ?? []) : [],
+    ),
   });
 
   const batch = firestore.batch();
   for (const entry of script.entries) {
-    const summary = await addDemoEntry({ batch, script, conversation }, entry);
+    const summary = await addDemoEntry({ batch, shop, script, conversation }, entry);
     conversation = { ...conversation, ...(summary && getSummaryChanges(conversation, summary)) };
   }
-  batch.create(getContacts(DEMO_WORKSPACE_ID).doc(contact.id), contact);
-  batch.create(getConversations(DEMO_WORKSPACE_ID).doc(conversation.id), conversation);
+  batch.create(getContacts(shop.workspaceId).doc(contact.id), contact);
+  batch.create(getConversations(shop.workspaceId).doc(conversation.id), conversation);
   addIdentityClaims(batch, contact, listIdentityAddresses(contact.identities));
   await batch.commit();
   return conversation;

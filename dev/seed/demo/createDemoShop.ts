@@ -1,15 +1,11 @@
+import { subDays } from 'date-fns/subDays';
+
 import type { Conversation } from '@/domain/models/conversation';
 import { getMessages } from '@/functions/src/core/collections';
 
 import { ANSWERED_CONVERSATIONS } from './answeredConversations';
 import { createDemoConversation } from './createDemoConversation';
-import {
-  DEMO_AGENTS,
-  DEMO_EMAIL,
-  DEMO_NUMBER,
-  DEMO_WORKSPACE_ID,
-  getDemoLogin,
-} from './demoScript';
+import { DEMO_AGENTS, getDemoAgentUid, getDemoLogin, type DemoShop } from './demoScript';
 import { DEMO_TEMPLATES } from './demoTemplates';
 import { OPEN_CONVERSATIONS } from './openConversations';
 import type { WhatsappAccount } from '../../simulators/whatsapp/controlContracts';
@@ -24,7 +20,9 @@ async function replayWhatsappMessages(
   account: WhatsappAccount,
   conversation: Conversation,
 ): Promise<void> {
-  const snapshot = await getMessages(DEMO_WORKSPACE_ID, conversation.id).orderBy('createdAt').get();
+  const snapshot = await getMessages(conversation.workspaceId, conversation.id)
+    .where('createdAt', '>', subDays(Date.now(), 1).getTime())
+    .get();
   for (const { id, channel, direction, address, body, createdAt } of snapshot.docs.map((document) =>
     document.data(),
   )) {
@@ -39,28 +37,41 @@ async function replayWhatsappMessages(
   }
 }
 
-export async function createDemoShop(): Promise<WhatsappAccount> {
-  await createWorkspace({ id: DEMO_WORKSPACE_ID });
-  const account = await connectWhatsappChannel(DEMO_WORKSPACE_ID, {
-    phoneNumber: DEMO_NUMBER,
+/** Creates the workspace with its channels, team and templates, but without conversations. */
+export async function createDemoWorkspace(shop: DemoShop): Promise<WhatsappAccount> {
+  const { workspaceId } = shop;
+  await createWorkspace({ id: workspaceId });
+  const account = await connectWhatsappChannel(workspaceId, {
+    phoneNumber: shop.number,
     autoStatuses: ['sent', 'delivered', 'read'],
     autoApproveTemplates: true,
     autoDelayMs: 1500,
   });
   await Promise.all([
-    connectEmailChannel(DEMO_WORKSPACE_ID, { address: DEMO_EMAIL }),
-    connectPhoneChannel(DEMO_WORKSPACE_ID, DEMO_NUMBER),
+    connectEmailChannel(workspaceId, { address: shop.email }),
+    connectPhoneChannel(workspaceId, shop.number),
     ...Object.entries(DEMO_AGENTS).map(([id, fields]) =>
-      createAgent(DEMO_WORKSPACE_ID, { id, email: getDemoLogin(id), ...fields }),
+      createAgent(workspaceId, {
+        id: getDemoAgentUid(shop, id),
+        email: getDemoLogin(shop, id),
+        ...fields,
+      }),
     ),
     ...DEMO_TEMPLATES.map((fields) =>
       fields.channel === 'email'
-        ? createTemplate(DEMO_WORKSPACE_ID, fields)
-        : createWhatsappTemplate(DEMO_WORKSPACE_ID, account, fields),
-    ),
-    ...[...OPEN_CONVERSATIONS, ...ANSWERED_CONVERSATIONS].map(async (script) =>
-      replayWhatsappMessages(account, await createDemoConversation(script)),
+        ? createTemplate(workspaceId, fields)
+        : createWhatsappTemplate(workspaceId, account, fields),
     ),
   ]);
+  return account;
+}
+
+export async function createDemoShop(shop: DemoShop): Promise<WhatsappAccount> {
+  const account = await createDemoWorkspace(shop);
+  await Promise.all(
+    [...OPEN_CONVERSATIONS, ...ANSWERED_CONVERSATIONS].map(async (script) =>
+      replayWhatsappMessages(account, await createDemoConversation(shop, script)),
+    ),
+  );
   return account;
 }

@@ -4,9 +4,18 @@ import type { Contact } from '@/domain/models/contact';
 import type { ConversationStatus } from '@/domain/models/conversation';
 import type { Message } from '@/domain/models/message';
 
-export const DEMO_WORKSPACE_ID = 'nordlicht';
-export const DEMO_NUMBER = '+49300000100';
-export const DEMO_EMAIL = 'hello@nordlicht.example';
+/** The values that must differ between two copies of the demo shop on one backend. */
+export interface DemoShop {
+  workspaceId: string;
+  number: string;
+  email: string;
+}
+
+export const DEMO_SHOP: DemoShop = {
+  workspaceId: 'nordlicht',
+  number: '+49300000100',
+  email: 'hello@nordlicht.example',
+};
 
 export const DEMO_AGENTS = {
   jonas: { displayName: 'Jonas Weber', role: 'admin', locale: 'en' },
@@ -73,6 +82,10 @@ export function buildDemoNote(ageMinutes: number, agentId: DemoAgentId, body: st
   return { type: 'note', ageMinutes, agentId, body };
 }
 
-export function getDemoLogin(agentId: string): string {
-  return `${agentId}@nordlicht.example`;
+export function getDemoAgentUid(shop: DemoShop, agentId: string): string {
+  return `${shop.workspaceId}-${agentId}`;
+}
+
+export function getDemoLogin(shop: DemoShop, agentId: string): string {
+  return `${agentId}@${shop.workspaceId}.example`;
 }

@@ -140,6 +140,7 @@ export const OPEN_CONVERSATIONS: DemoConversation[] = [
         'jonas',
         'Hi Paul, we have an answer to your question. May we send it here?',
         {
+          id: 'failed-follow-up',
           status: 'failed',
           error: 'provider_unreachable',
           template: { id: 'follow-up', name: 'Follow-up', parameters: { first_name: 'Paul' } },
