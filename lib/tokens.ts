@@ -11,7 +11,7 @@ export const LIGHT_COLORS = {
   'accent-tint': '#EFF4E7',
   panel: '#4F6739',
   'on-panel': '#FFFFFF',
-  'on-panel-muted': '#E1E9D6',
+  'on-panel-muted': '#EFF4E7',
   'panel-highlight': '#FFFFFF14',
   'panel-chip': '#FFFFFF24',
   whatsapp: '#147D40',

@@ -30,7 +30,7 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <SafeArea>
-      <TabHeader title={t('common.tabs.Settings')} />
+      <TabHeader title={t('settings.title')} />
       <ScrollContent>
         <ProfilePanel />
         <OfflineNotice />

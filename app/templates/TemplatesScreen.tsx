@@ -23,7 +23,7 @@ export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>): React
   return (
     <Screen
       title={t('templates.title')}
-      action={<IconButton {...createAction} variant="solid" icon={Plus} disabled={!isOnline} />}
+      action={<IconButton {...createAction} variant="tinted" icon={Plus} disabled={!isOnline} />}
     >
       <TemplatesLoader>
         {(templates) =>

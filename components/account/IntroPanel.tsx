@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrow } from '@/hooks/useIsNarrow';
+
 import type { IconSource } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { SagePanel } from '../ui/SagePanel';
@@ -13,11 +15,13 @@ interface IntroPanelProps {
 }
 
 export function IntroPanel({ icon, title, message }: IntroPanelProps): ReactElement {
+  const isNarrow = useIsNarrow();
+
   return (
     <SagePanel className="flex-row items-center gap-3.5 rounded-card p-[18px]">
-      <IconTile icon={icon} tone="panel" size={48} />
+      {!isNarrow && <IconTile icon={icon} tone="panel" size={48} />}
       <View className="flex-1 gap-0.5">
-        <Text variant="heading" color="on-panel">
+        <Text role="heading" variant="heading" color="on-panel">
           {title}
         </Text>
         <Text variant="control" weight="regular" color="on-panel-muted">

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Contact, ContactIdentity } from '@/domain/models/contact';
 import { isProviderUserId } from '@/domain/rules/addresses';
@@ -10,6 +10,7 @@ import { getIdentityKey } from '@/domain/rules/contactEdit';
 import { getContactFirstName } from '@/domain/rules/contactNames';
 import { sortIdentities } from '@/domain/rules/contactOrder';
 import { useCopyText } from '@/hooks/useCopyText';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatIdentityAddress } from '@/lib/formatNames';
 
@@ -20,13 +21,11 @@ import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** On a narrower screen, or with large text, the pill would make most addresses wrap. */
-const MIN_WIDTH_FOR_PILL = 360;
-
+/** On a narrow screen, the pill would make most addresses wrap. */
 function ActionPill({ label }: { label: string }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
 
-  if (width / fontScale < MIN_WIDTH_FOR_PILL) {
+  if (isNarrow) {
     return <Icon icon={ChevronRight} size={18} color="muted" />;
   }
   return (

@@ -11,6 +11,7 @@ import { hasGeneratedName } from '@/domain/rules/contactNames';
 import { getDefaultRecipient } from '@/domain/rules/recipients';
 import type { ConversationDetails } from '@/hooks/conversation/useConversation';
 import { useConversationActions } from '@/hooks/conversation/useConversationActions';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { formatContactName, formatIdentityAddress, getProfileNameHint } from '@/lib/formatNames';
 
@@ -40,6 +41,7 @@ export function ConversationHeader({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const isTablet = useIsTablet();
   const actions = useConversationActions();
   const { contact, conversation, isNew } = details;
@@ -71,7 +73,7 @@ export function ConversationHeader({
           onPress={() => navigation.navigate('ContactDetail', { contactId: contact.id })}
           className="min-h-12 flex-1 flex-row items-center gap-2.5 pl-0.5"
         >
-          <ContactAvatar contact={contact} size={40} />
+          {!isNarrow && <ContactAvatar contact={contact} size={40} />}
           <View className="flex-1">
             <Text variant="message" weight="semibold" numberOfLines={1}>
               {name}

@@ -81,7 +81,7 @@ export function ConversationPane({ target, onLeave }: ConversationPaneProps): Re
         >
           <ConversationHeader details={details} onLeave={onLeave} />
           <View className="flex-1 bg-canvas">
-            {!isTablet && <ConnectionBanner className="px-4 pt-2" />}
+            {!isTablet && <ConnectionBanner className="px-4 py-2" />}
             <Timeline details={details} />
           </View>
           <Composer

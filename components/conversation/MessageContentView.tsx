@@ -13,7 +13,8 @@ import { showErrorToast } from '@/stores/toastStore';
 import { BubbleLabel } from './BubbleLabel';
 import { ListRow } from '../ui/ListRow';
 
-const CARD_CLASS_NAME = '-mx-3.5 -my-2 w-72 max-w-full';
+/** The card covers the bubble's padding, and fits the widest bubble of a 320-point screen. */
+const CARD_CLASS_NAME = '-mx-3.5 -my-2 w-[250px]';
 
 /** Opens the phone's own maps app. */
 function openMap(coordinates: string): void {

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMember } from '@/hooks/session/useMember';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useChannels } from '@/hooks/workspace/useChannels';
 import { isSearching } from '@/services/cache/inbox';
 import { DEFAULT_INBOX_FILTER, updateInboxFilter, useInboxStore } from '@/stores/inboxStore';
@@ -16,13 +17,14 @@ import { EmptyState } from '../ui/EmptyState';
 function EmptyWorkspace(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const isAdmin = useMember().agent.role === 'admin';
   const hasConnectedChannel = useChannels().data?.some(({ state }) => state === 'connected');
   const setupMessage = t(isAdmin ? 'inbox.empty.adminMessage' : 'inbox.empty.agentMessage');
 
   return (
     <EmptyState
-      illustration={<ChannelsIllustration />}
+      illustration={!isNarrow && <ChannelsIllustration />}
       title={t('inbox.empty.title')}
       message={hasConnectedChannel ? t('inbox.empty.connectedMessage') : setupMessage}
       action={

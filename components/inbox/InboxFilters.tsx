@@ -1,4 +1,3 @@
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -8,6 +7,7 @@ import { useInboxCounts } from '@/hooks/inbox/useInboxCounts';
 import type { Assignment } from '@/services/cache/inbox';
 import { updateInboxFilter, useInboxStore } from '@/stores/inboxStore';
 
+import { InboxViewButton } from './InboxViewButton';
 import { InboxViewSheet } from './InboxViewSheet';
 import { Chip } from '../ui/Chip';
 import { SectionTabs } from '../ui/SectionTabs';
@@ -19,7 +19,6 @@ export function InboxFilters(): ReactElement {
   const filter = useInboxStore((state) => state.filter);
   const counts = useInboxCounts();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const isOrderedByWait = filter.order === 'longest_waiting';
 
   return (
     <View>
@@ -53,16 +52,7 @@ export function InboxFilters(): ReactElement {
           ))}
         </View>
         <View>
-          <Chip
-            hasMenu
-            label={
-              filter.channel === null ? t('inbox.channel') : t(`common.channel.${filter.channel}`)
-            }
-            icon={isOrderedByWait ? Hourglass : undefined}
-            isSelected={filter.channel !== null || isOrderedByWait}
-            tone={filter.channel ?? 'accent'}
-            onPress={() => setIsSheetOpen(true)}
-          />
+          <InboxViewButton onPress={() => setIsSheetOpen(true)} />
         </View>
       </ScrollView>
       <InboxViewSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { channelTypeSchema } from '@/domain/models/common';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import { Icon } from '../ui/Icon';
 import { Logo } from '../ui/Logo';
@@ -15,6 +16,7 @@ import { Text } from '../ui/Text';
 export function BrandPanel(): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
 
   return (
     <SagePanel className="rounded-b-panel" style={{ paddingTop: top }}>
@@ -29,19 +31,21 @@ export function BrandPanel(): ReactElement {
         <Text variant="subtitle" weight="medium" color="on-panel" className="max-w-[340px]">
           {t('signIn.tagline')}
         </Text>
-        <View className="flex-row flex-wrap gap-2">
-          {channelTypeSchema.options.map((channel) => (
-            <View
-              key={channel}
-              className="min-h-8 flex-row items-center gap-1.5 rounded-full bg-panel-chip px-3"
-            >
-              <Icon icon={channel} size={14} color="on-panel" />
-              <Text variant="control" color="on-panel">
-                {t(`common.channel.${channel}`)}
-              </Text>
-            </View>
-          ))}
-        </View>
+        {!isNarrow && (
+          <View className="flex-row flex-wrap gap-2">
+            {channelTypeSchema.options.map((channel) => (
+              <View
+                key={channel}
+                className="min-h-8 flex-row items-center gap-1.5 rounded-full bg-panel-chip px-3"
+              >
+                <Icon icon={channel} size={14} color="on-panel" />
+                <Text variant="control" color="on-panel">
+                  {t(`common.channel.${channel}`)}
+                </Text>
+              </View>
+            ))}
+          </View>
+        )}
       </View>
     </SagePanel>
   );

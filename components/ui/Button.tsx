@@ -11,7 +11,7 @@ const VARIANTS = {
   primary: { className: 'min-h-field bg-accent px-4', color: 'on-accent' },
   secondary: { className: 'min-h-field bg-accent-tint px-4', color: 'accent' },
   destructive: { className: 'min-h-field bg-error-tint px-4', color: 'error' },
-  link: { className: 'min-h-touch', color: 'accent' },
+  link: { className: 'min-h-touch min-w-touch', color: 'accent' },
 } as const;
 
 interface ButtonProps {

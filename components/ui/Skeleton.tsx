@@ -12,11 +12,11 @@ const PULSE_DURATION_MS = 900;
 /** Pulses placeholder shapes, which are views with the class `bg-border`. */
 export function Skeleton({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const opacity = useSharedValue(0.4);
+  const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), -1, true));
+    opacity.set(withRepeat(withTiming(0.4, { duration: PULSE_DURATION_MS }), -1, true));
   }, [opacity]);
 
   return (

@@ -16,6 +16,8 @@ import { Text } from './Text';
 
 const CONFIRMATION_DURATION_MS = 2500;
 const READING_DURATION_MS = 6000;
+/** A toast stays below the header, so that the back button remains within reach. */
+const HEADER_HEIGHT = 64;
 
 export function ToastHost(): ReactElement | null {
   const { t } = useTranslation();
@@ -46,11 +48,14 @@ export function ToastHost(): ReactElement | null {
   }
 
   return (
-    <View className="absolute w-full max-w-readable self-center px-4" style={{ top: top + 8 }}>
+    <View
+      className="absolute w-full max-w-readable self-center px-4"
+      style={{ top: top + HEADER_HEIGHT }}
+    >
       <Animated.View key={message} entering={FadeInUp.duration(180)}>
         <View
           role="alert"
-          className="min-h-field flex-row items-center gap-2.5 rounded-card border border-border bg-surface pl-3.5 pr-1 shadow-lg"
+          className="min-h-field flex-row items-center gap-2.5 rounded-card border border-border bg-surface pl-3.5 pr-1 shadow-md"
         >
           <Icon icon={tone === 'accent' ? CircleCheck : CircleAlert} color={tone} />
           <Text variant="control" className="flex-1 py-2">
