@@ -1,16 +1,15 @@
 import path from 'node:path';
 
-import express, { type ErrorRequestHandler } from 'express';
-import { z } from 'zod';
-
 import { emailField } from '@/domain/fields';
 import { parseTypedPhone } from '@/domain/rules/addresses';
+import express, { type ErrorRequestHandler, type Request } from 'express';
+import { z } from 'zod';
 
+import { assignSpareNumber, createSpareAccounts, type ShopAccounts } from './spareAccounts';
 import { FUNCTIONS_URL } from '../backend/addresses';
 import { startHttpServer } from '../backend/servers';
-import { buildMailAccount } from '../seed/connectEmailChannel';
 import { DEMO_SHOP } from '../seed/demo/demoScript';
-import { createMailbox, deliverMail, listSentMails } from '../simulators/mail/mailSimulatorClient';
+import { deliverMail, listSentMails } from '../simulators/mail/mailSimulatorClient';
 import { phoneSimulator } from '../simulators/phone/phoneSimulator';
 import { customerActionSchema } from '../simulators/phone/simulatedCall';
 import type { WhatsappAccount } from '../simulators/whatsapp/controlContracts';
@@ -29,12 +28,13 @@ const messageSchema = z.object({
 
 const whatsappSchema = messageSchema.extend({ number: numberField });
 const emailSchema = messageSchema.extend({ email: emailField, subject: z.string() });
+const shopNameSchema = z.enum(['demo', 'spare']).default('demo');
 const callSchema = z.object({ number: numberField.nullable() });
 
-async function sendWhatsapp(account: WhatsappAccount, body: unknown): Promise<void> {
+async function sendWhatsapp(shop: ShopAccounts, body: unknown): Promise<void> {
   const { number, name, text, file } = whatsappSchema.parse(body);
   const isMedia = /^(image|video|audio)\//.test(file?.mimeType ?? '');
-  await whatsappSimulator.sendAsCustomer(account, {
+  await whatsappSimulator.sendAsCustomer(shop.whatsappAccount, {
     from: number,
     profileName: name,
     text,
@@ -42,10 +42,10 @@ async function sendWhatsapp(account: WhatsappAccount, body: unknown): Promise<vo
   });
 }
 
-async function sendEmail(body: unknown): Promise<void> {
+async function sendEmail(shop: ShopAccounts, body: unknown): Promise<void> {
   const { email, name, subject, text, file } = emailSchema.parse(body);
   const attachments = file ? [{ ...file, bytes: Buffer.from(file.base64, 'base64') }] : [];
-  await deliverMail(DEMO_SHOP.email, {
+  await deliverMail(shop.email, {
     from: `${JSON.stringify(name)} <${email}>`,
     subject,
     text,
@@ -53,11 +53,11 @@ async function sendEmail(body: unknown): Promise<void> {
   });
 }
 
-async function readActivity(account: WhatsappAccount): Promise<object> {
+async function readActivity(shop: ShopAccounts): Promise<object> {
   const [chatMessages, mails, calls] = await Promise.all([
-    whatsappSimulator.listSentMessages(account),
-    listSentMails(DEMO_SHOP.email),
-    phoneSimulator.listActiveCalls(DEMO_SHOP.number),
+    whatsappSimulator.listSentMessages(shop.whatsappAccount),
+    listSentMails(shop.email),
+    phoneSimulator.listActiveCalls(shop.number),
   ]);
   return {
     whatsapp: chatMessages.map(({ customerAddress, type, text }) => ({
@@ -80,40 +80,49 @@ const reportInvalidInput: ErrorRequestHandler = (error, _request, response, next
   }
 };
 
-/** Serves the page from which a developer writes to and calls the demo shop as a customer. */
-export async function startCustomerPage(account: WhatsappAccount): Promise<void> {
-  const spareWhatsappAccount = await whatsappSimulator.registerAccount({
-    autoApproveTemplates: true,
-  });
-  const spareMailbox = buildMailAccount(await createMailbox());
+/** Serves the page from which a developer writes to and calls a shop as a customer. */
+export async function startCustomerPage(demoAccount: WhatsappAccount): Promise<void> {
+  const spareAccounts = await createSpareAccounts();
+  const shops = { demo: { ...DEMO_SHOP, whatsappAccount: demoAccount }, spare: spareAccounts };
+  const getShop = (request: Request): ShopAccounts =>
+    shops[shopNameSchema.parse(request.query.shop)];
   const app = express().use(
     express.static(path.join(__dirname, 'public')),
     express.json({ limit: '80mb' }),
   );
 
-  app.get('/activity', async (_request, response) => response.json(await readActivity(account)));
-  app.get('/spare-accounts', (_request, response) => {
-    const { phoneNumber, accountId, phoneNumberId, accessToken, appSecret } = spareWhatsappAccount;
-    response.json({
-      whatsapp: { phoneNumber, accountId, phoneNumberId, accessToken, appSecret },
-      email: spareMailbox,
-    });
-  });
+  app.get('/activity', async (request, response) =>
+    response.json(await readActivity(getShop(request))),
+  );
+  app.get('/spare-accounts', (_request, response) => response.json(spareAccounts.setupValues));
+  app.post('/assign-number', async (_request, response) =>
+    (await assignSpareNumber())
+      ? response.sendStatus(204)
+      : response.status(409).type('text').send('Enter the number in Channel Setup first.'),
+  );
   app.post('/verify-webhook', async (request, response) => {
     const webhook = z
       .object({ callbackUrl: z.url().startsWith(FUNCTIONS_URL), verifyToken: z.string() })
       .parse(request.body);
-    const { isVerified } = await whatsappSimulator.verifyWebhook(spareWhatsappAccount, webhook);
+    const { isVerified } = await whatsappSimulator.verifyWebhook(
+      spareAccounts.whatsappAccount,
+      webhook,
+    );
     response.sendStatus(isVerified ? 204 : 403);
   });
   app.post('/whatsapp', async (request, response) =>
-    response.json(await sendWhatsapp(account, request.body)),
+    response.json(await sendWhatsapp(getShop(request), request.body)),
   );
-  app.post('/email', async (request, response) => response.json(await sendEmail(request.body)));
+  app.post('/email', async (request, response) =>
+    response.json(await sendEmail(getShop(request), request.body)),
+  );
   app.post('/calls', async (request, response) => {
     const { number } = callSchema.parse(request.body);
     response.json(
-      await phoneSimulator.callShop({ shopNumber: DEMO_SHOP.number, customerNumber: number }),
+      await phoneSimulator.callShop({
+        shopNumber: getShop(request).number,
+        customerNumber: number,
+      }),
     );
   });
   app.post('/calls/:callId/:action', async ({ params }, response) =>

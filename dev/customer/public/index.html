@@ -10,8 +10,15 @@
   </head>
   <body>
     <header>
-      <h1>Be a customer of Nordlicht Shoes</h1>
+      <h1>Be a customer</h1>
       <form id="customer">
+        <label
+          >Shop
+          <select id="shop">
+            <option value="demo">Nordlicht Shoes</option>
+            <option value="spare">The workspace with the spare accounts</option>
+          </select></label
+        >
         <label>Name <input name="name" value="Robin Sommer" /></label>
         <label>Number <input name="number" type="tel" value="+49 151 00000099" /></label>
         <label>E-mail address <input name="email" type="email" value="robin@example.test" /></label>
@@ -50,13 +57,27 @@
       </section>
     </main>
     <details>
-      <summary>Provider accounts for trying Channel Setup in a new workspace</summary>
-      <pre id="spare-accounts"></pre>
-      <form action="/verify-webhook">
-        <label>Callback URL <input name="callbackUrl" /></label>
-        <label>Verify token <input name="verifyToken" /></label>
-        <button>Verify and save, as in Meta's dashboard</button>
-      </form>
+      <summary>Spare provider accounts for trying Channel Setup in a new workspace</summary>
+      <div class="columns">
+        <div>
+          <h2>WhatsApp</h2>
+          <dl id="spare-whatsapp"></dl>
+          <form action="/verify-webhook">
+            <label>Callback URL <input name="callbackUrl" /></label>
+            <label>Verify token <input name="verifyToken" /></label>
+            <button>Verify and save, as in Meta's dashboard</button>
+          </form>
+        </div>
+        <div>
+          <h2>E-mail</h2>
+          <dl id="spare-email"></dl>
+        </div>
+        <div>
+          <h2>Phone</h2>
+          <dl id="spare-phone"></dl>
+          <form action="/assign-number"><button>Assign the number, as the operator</button></form>
+        </div>
+      </div>
     </details>
   </body>
 </html>

@@ -2,6 +2,7 @@ const POLL_INTERVAL_MS = 1000;
 const CALL_ACTION_LABELS = { answer: 'Answer', busy: 'Busy', reject: 'Reject', hangUp: 'Hang up' };
 
 const statusElement = document.getElementById('status');
+const shopSelect = document.getElementById('shop');
 let renderedActivity = '';
 
 function createElement(tagName, ...children) {
@@ -11,7 +12,7 @@ function createElement(tagName, ...children) {
 }
 
 async function postJson(path, body = {}) {
-  const response = await fetch(path, {
+  const response = await fetch(`${path}?shop=${shopSelect.value}`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify(body),
@@ -68,7 +69,7 @@ function renderCall({ callId, direction, customerNumber, state }) {
 }
 
 async function refreshActivity() {
-  const activityJson = await (await fetch('/activity')).text();
+  const activityJson = await (await fetch(`/activity?shop=${shopSelect.value}`)).text();
   if (activityJson === renderedActivity) {
     return;
   }
@@ -86,4 +87,10 @@ document.addEventListener('submit', (event) => {
 setInterval(refreshActivity, POLL_INTERVAL_MS);
 
 const spareAccounts = await (await fetch('/spare-accounts')).json();
-document.getElementById('spare-accounts').textContent = JSON.stringify(spareAccounts, null, 2);
+for (const [channel, values] of Object.entries(spareAccounts)) {
+  const items = Object.entries(values).flatMap(([label, value]) => [
+    createElement('dt', label),
+    createElement('dd', value),
+  ]);
+  document.getElementById(`spare-${channel}`).append(...items);
+}

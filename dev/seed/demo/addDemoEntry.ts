@@ -1,8 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { subMinutes } from 'date-fns/subMinutes';
-import type { WriteBatch } from 'firebase-admin/firestore';
-
 import { buildCallLog } from '@/domain/models/callLog';
 import type { Conversation } from '@/domain/models/conversation';
 import { buildMessage } from '@/domain/models/message';
@@ -13,6 +10,8 @@ import { attachmentStore } from '@/functions/src/attachments/firestoreAttachment
 import { getNotes } from '../getNotes';
 import { getCallLogs, getMessages } from '@/functions/src/core/collections';
 import { getReceiptReference } from '@/functions/src/routing/receipts';
+import { subMinutes } from 'date-fns/subMinutes';
+import type { WriteBatch } from 'firebase-admin/firestore';
 
 import { createDemoFile } from './demoFiles';
 import {

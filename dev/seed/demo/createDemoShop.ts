@@ -1,19 +1,28 @@
-import { subDays } from 'date-fns/subDays';
-
 import type { Conversation } from '@/domain/models/conversation';
 import { getMessages } from '@/functions/src/core/collections';
+import { subDays } from 'date-fns/subDays';
 
 import { ANSWERED_CONVERSATIONS } from './answeredConversations';
 import { createDemoConversation } from './createDemoConversation';
 import { DEMO_AGENTS, getDemoAgentUid, getDemoLogin, type DemoShop } from './demoScript';
 import { DEMO_TEMPLATES } from './demoTemplates';
 import { OPEN_CONVERSATIONS } from './openConversations';
-import type { WhatsappAccount } from '../../simulators/whatsapp/controlContracts';
+import type {
+  WhatsappAccount,
+  WhatsappAccountSettings,
+} from '../../simulators/whatsapp/controlContracts';
 import { whatsappSimulator } from '../../simulators/whatsapp/whatsappSimulator';
 import { connectEmailChannel } from '../connectEmailChannel';
 import { connectPhoneChannel } from '../connectPhoneChannel';
 import { connectWhatsappChannel, createWhatsappTemplate } from '../connectWhatsappChannel';
 import { createAgent, createTemplate, createWorkspace } from '../createWorkspace';
+
+/** The simulated customer reads every reply, and every template is approved. */
+export const DEMO_WHATSAPP_SETTINGS: Partial<WhatsappAccountSettings> = {
+  autoStatuses: ['sent', 'delivered', 'read'],
+  autoApproveTemplates: true,
+  autoDelayMs: 1500,
+};
 
 /** Opens the simulator's own 24-hour windows. Routing sees these webhooks as redeliveries. */
 async function replayWhatsappMessages(
@@ -43,9 +52,7 @@ export async function createDemoWorkspace(shop: DemoShop): Promise<WhatsappAccou
   await createWorkspace({ id: workspaceId });
   const account = await connectWhatsappChannel(workspaceId, {
     phoneNumber: shop.number,
-    autoStatuses: ['sent', 'delivered', 'read'],
-    autoApproveTemplates: true,
-    autoDelayMs: 1500,
+    ...DEMO_WHATSAPP_SETTINGS,
   });
   await Promise.all([
     connectEmailChannel(workspaceId, { address: shop.email }),
