@@ -29,7 +29,7 @@ test('acceptance 10: a canceled workspace shows only Subscription Required', asy
   await submitSignIn(page, workspace.admin.email);
 
   await expect(page.getByRole('heading', { name: 'Subscription required' })).toBeVisible();
-  await expect(page.getByText('Canceled')).toBeVisible();
+  await expect(page.getByText('Cancelled')).toBeVisible();
   await expect(page.getByText('End date: 31 March 2026')).toBeVisible();
   await expect(page.getByText('An admin manages the plan outside the app.')).toBeVisible();
   await expect(page.getByRole('button')).toHaveText(['Recheck', /^Sign out/, 'Delete account']);

@@ -23,7 +23,7 @@ export function Badge({ label, tone = 'accent', icon }: BadgeProps): ReactElemen
       style={{ backgroundColor: colors[background] }}
     >
       {icon && <Icon icon={icon} size={12} color={foreground} />}
-      <Text variant="label" color={foreground} numberOfLines={1} className="shrink">
+      <Text variant="label" color={foreground} numberOfLines={2} className="shrink">
         {label}
       </Text>
     </View>

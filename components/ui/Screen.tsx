@@ -28,7 +28,7 @@ export function Screen({
 
   return (
     <SafeArea>
-      <View className="min-h-16 flex-row items-center gap-2 px-3.5">
+      <View className="min-h-16 flex-row items-center gap-2 px-3.5 py-2">
         <View className="min-w-touch">
           {navigation.canGoBack() && (
             <IconButton

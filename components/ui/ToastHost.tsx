@@ -19,6 +19,12 @@ const READING_DURATION_MS = 6000;
 /** A toast stays below the header, so that the back button remains within reach. */
 const HEADER_HEIGHT = 64;
 
+const TONE_CLASS_NAMES = {
+  accent: 'border-accent bg-accent-tint',
+  warning: 'border-warning bg-warning-tint',
+  error: 'border-error bg-error-tint',
+};
+
 export function ToastHost(): ReactElement | null {
   const { t } = useTranslation();
   const toast = useToastStore((state) => state.toast);
@@ -55,7 +61,7 @@ export function ToastHost(): ReactElement | null {
       <Animated.View key={message} entering={FadeInUp.duration(180)}>
         <View
           role="alert"
-          className="min-h-field flex-row items-center gap-2.5 rounded-card border border-border bg-surface pl-3.5 pr-1 shadow-md"
+          className={`min-h-field flex-row items-center gap-2.5 rounded-card border pl-3.5 pr-1 shadow-md ${TONE_CLASS_NAMES[tone]}`}
         >
           <Icon icon={tone === 'accent' ? CircleCheck : CircleAlert} color={tone} />
           <Text variant="control" className="flex-1 py-2">

@@ -1,12 +1,11 @@
 import { randomBytes } from 'node:crypto';
 
-import type { Locator, Page } from '@playwright/test';
-import { createInstance, type ParseKeys } from 'i18next';
-
 import type { Locale } from '@/domain/models/common';
 import { TABLET_MIN_WIDTH } from '@/lib/tokens';
 import { de } from '@/locales/de';
 import { en } from '@/locales/en';
+import type { Locator, Page } from '@playwright/test';
+import { createInstance, type ParseKeys } from 'i18next';
 
 import type { Device } from './devices';
 import { generateShopNumber } from '../seed/connectPhoneChannel';
@@ -92,7 +91,7 @@ export class AppDriver {
 
   /** Resolves once the DOM has not changed for several frames, which ends any transition. */
   async waitForIdleDom(): Promise<void> {
-    await this.page.evaluate(async (requiredFrameCount) => {
+    await this.page.waitForFunction(async (requiredFrameCount) => {
       let idleFrameCount = 0;
       const observer = new MutationObserver(() => (idleFrameCount = 0));
       observer.observe(document.body, { subtree: true, childList: true, attributes: true });
@@ -103,6 +102,7 @@ export class AppDriver {
         await new Promise(requestAnimationFrame);
       }
       observer.disconnect();
+      return true;
     }, IDLE_FRAME_COUNT);
   }
 

@@ -1,6 +1,5 @@
-import type { ViewportSize } from '@playwright/test';
-
 import type { Locale } from '@/domain/models/common';
+import type { ViewportSize } from '@playwright/test';
 
 /** An appearance that an open page can switch to without losing its state. */
 export interface Variant {

@@ -131,7 +131,7 @@ describe('the subscription gate', () => {
   it.each([
     ['trial', 'Trial'],
     ['past_due', 'Past due'],
-    ['canceled', 'Canceled'],
+    ['canceled', 'Cancelled'],
   ])('shows the status %s and its end date', async (status, expectedLabel) => {
     renderWithSubscription(status);
 
