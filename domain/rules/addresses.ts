@@ -8,7 +8,7 @@ import {
 import type { ChannelType } from '../models/common';
 import type { ContactIdentity } from '../models/contact';
 
-const MAX_EMAIL_LENGTH = 254;
+export const MAX_EMAIL_LENGTH = 254;
 const EMAIL_PATTERN = /^[^\s\p{Cc}@<>(),;:"\\]+@[\p{L}\p{M}\d_-]+(\.[\p{L}\p{M}\d_-]+)+$/u;
 
 /** Removes what copying adds: direction marks, zero-width characters and full-width forms. */
@@ -45,7 +45,17 @@ function replaceLegacyMobileFormat(number: string): string {
     .replace(/^(\+55\d{2})(?=[6-9]\d{7}$)/, (prefix) => `${prefix}9`);
 }
 
-/** Returns the E.164 form of a typed number, or null when it cannot be one. */
+/** False where national numbers start with a trunk prefix, such as the German 0, that `text` lacks. */
+function isNationalNotation(text: string, country: CountryCode): boolean {
+  const callingCode = getCountryCallingCode(country);
+  const parsed = parsePhoneNumberFromString(`+${callingCode}${text}`);
+  return (
+    parsed?.isValid() === true &&
+    parsed.formatNational().replace(/\D/g, '') === text.replace(/\D/g, '')
+  );
+}
+
+/** Returns the E.164 form of a typed number, or null when it cannot be one or could be two. */
 export function parseTypedPhone(input: string, defaultCountry: CountryCode): string | null {
   const text = cleanTypedText(input)
     .replace(/^tel\.?:?\s*/i, '')
@@ -54,6 +64,9 @@ export function parseTypedPhone(input: string, defaultCountry: CountryCode): str
   // Exports and WhatsApp write "49151…", which would otherwise be read as the area code 0491.
   const lacksPlusSign =
     text.startsWith(getCountryCallingCode(defaultCountry)) && isValidPhoneNumber(`+${text}`);
+  if (lacksPlusSign && isNationalNotation(text, defaultCountry)) {
+    return null;
+  }
   const parsed = parsePhoneNumberFromString(lacksPlusSign ? `+${text}` : text, {
     defaultCountry,
     extract: false,

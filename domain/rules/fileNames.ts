@@ -32,5 +32,7 @@ export function replaceExtension(fileName: string, extension: string): string {
 /** The lowercase type without parameters, or `BINARY_MIME_TYPE` for anything that is not one. */
 export function normalizeMimeType(mimeType: string): string {
   const essence = mimeType.split(';')[0]?.trim().toLowerCase() ?? '';
-  return MIME_TYPE_PATTERN.test(essence) ? essence : BINARY_MIME_TYPE;
+  return MIME_TYPE_PATTERN.test(essence)
+    ? essence.replace(/^image\/(jpg|pjpeg)$/, 'image/jpeg')
+    : BINARY_MIME_TYPE;
 }

@@ -13,6 +13,7 @@ import {
 } from '@/functions/src/attachments/unusedUploads';
 
 import { createTestWorkspace } from '../../support/backend/workspaces';
+import { createTestImage } from '../../support/mediaFiles';
 
 const MAX_DOCUMENT_BYTES = 1024 * 1024;
 const MAX_COMMIT_BYTES = 10 * 1024 * 1024;
@@ -60,6 +61,16 @@ describe('saveFile', () => {
     expect(commitSizes.reduce((sum, size) => sum + size)).toBeGreaterThan(MAX_ATTACHMENT_BYTES);
     expect(Math.max(...documentSizes)).toBeLessThan(MAX_DOCUMENT_BYTES);
     expect(Math.max(...commitSizes)).toBeLessThan(MAX_COMMIT_BYTES);
+  });
+
+  it('stores an image of 52 megapixels without a thumbnail', async () => {
+    const workspace = await createTestWorkspace();
+    const bytes = await createTestImage(8000, 6500, 'png');
+
+    expect(await saveFile(workspace.id, { mimeType: 'image/png', bytes })).toMatchObject({
+      state: 'ready',
+      thumbnail: null,
+    });
   });
 
   it('stores a corrupt image without a thumbnail', async () => {

@@ -60,6 +60,17 @@ it('does not add up failures that have a successful poll between them', async ()
   expect(await getEmailChannel(workspace)).toMatchObject(CONNECTED);
 });
 
+it('stays connected after one failed poll and one refused login', async () => {
+  const workspace = await createEmailWorkspace();
+
+  for (const fault of [{ imapFault: 'unavailable' }, { password: 'changed' }] as const) {
+    await updateMailbox(workspace.address, fault);
+    await pollMailbox(workspace.id);
+  }
+
+  expect(await getEmailChannel(workspace)).toMatchObject(CONNECTED);
+});
+
 it('keeps the error of a refused SMTP login until that login works again', async () => {
   const workspace = await createEmailWorkspace();
   await receiveEmail(workspace);

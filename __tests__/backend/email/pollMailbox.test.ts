@@ -9,6 +9,7 @@ import {
   updateMailbox,
 } from '@/dev/simulators/mail/mailSimulatorClient';
 import { connectEmailChannel } from '@/functions/src/channels/email';
+import { PERSISTENT_FAILURE_COUNTS } from '@/functions/src/channels/email/polling/channelHealth';
 import {
   acquireLease,
   getMailboxReference,
@@ -22,6 +23,7 @@ import { callFunction } from '../../support/backend/callables';
 import {
   createEmailWorkspace,
   deleteTestMailboxes,
+  getEmailChannel,
   receiveEmail,
   receiveRawEmails,
 } from '../../support/backend/email';
@@ -145,7 +147,7 @@ it('skips a leased mailbox until the lease of a poll that died has expired', asy
 it('imports the mails around one that the server cannot return, and that one later', async () => {
   const workspace = await createEmailWorkspace();
   await deliverNumberedMails(workspace.address, 3, 1);
-  await updateMailbox(workspace.address, { damagedUids: [2] });
+  await updateMailbox(workspace.address, { damagedUids: [2], imapFault: 'fetch_refused' });
   await pollMailbox(workspace.id);
   expect(await listBodies(workspace)).toEqual(['0', '2']);
 
@@ -153,6 +155,22 @@ it('imports the mails around one that the server cannot return, and that one lat
   await pollMailbox(workspace.id);
 
   expect((await listBodies(workspace)).sort()).toEqual(['0', '1', '2']);
+});
+
+it('imports the other mails and stays connected while one mail ends every connection', async () => {
+  const workspace = await createEmailWorkspace();
+  await deliverNumberedMails(workspace.address, 3, 1);
+  await updateMailbox(workspace.address, { damagedUids: [2] });
+  for (let index = 0; index < PERSISTENT_FAILURE_COUNTS.imap_unreachable; index += 1) {
+    await pollMailbox(workspace.id);
+  }
+
+  await receiveEmail(workspace, { text: '3' });
+
+  expect((await listBodies(workspace)).sort()).toEqual(['0', '2', '3']);
+  expect(await getEmailChannel(workspace)).toMatchObject({ state: 'connected' });
+  const mailbox = await getMailboxReference(workspace.id).get();
+  expect(mailbox.data()).toMatchObject({ cursor: { retryUids: [2] } });
 });
 
 it('imports the mail after one that cannot be stored, and that one later', async () => {

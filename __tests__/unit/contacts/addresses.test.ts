@@ -89,6 +89,21 @@ it.each([
   expect(normalizeProviderNumber(providerId)).toBe(expected);
 });
 
+it.each([
+  ['55 99123 4567', 'BR', null],
+  ['48 362 12 34', 'PL', null],
+  ['5555991234567', 'BR', '+5555991234567'],
+  ['48483621234', 'PL', '+48483621234'],
+  ['436641234567', 'AT', '+436641234567'],
+  ['393331234567', 'IT', '+393331234567'],
+  ['1 202 555 0100', 'US', '+12025550100'],
+] as const)(
+  'reads %s, which starts with the calling code of %s, as %s',
+  (input, country, expected) => {
+    expect(parseTypedPhone(input, country)).toBe(expected);
+  },
+);
+
 it('keeps an Argentine landline apart from the mobile number with the same digits', () => {
   expect(parseTypedPhone('011 4000-0001', 'AR')).toBe('+541140000001');
   expect(normalizeProviderNumber('5491140000001')).toBe('+5491140000001');

@@ -27,13 +27,26 @@ describe('text', () => {
   });
 
   it.each([
-    ['Plain', 'Plain'],
-    [' ', 'Markup'],
+    ['*Paket* fehlt', '*Paket* fehlt'],
+    [' ', 'Paket fehlt. Mara'],
+    ['Please use an HTML viewer!', 'Paket fehlt. Mara\n\nPlease use an HTML viewer!'],
   ])('reads alternatives whose plain part is %j', async (plainText, expectedText) => {
-    const parts = [buildMimePart(PLAIN, plainText), buildMimePart(HTML, '<p>Markup</p>')];
+    const parts = [
+      buildMimePart(PLAIN, plainText),
+      buildMimePart(HTML, '<b>Paket</b> fehlt. Mara'),
+    ];
 
     expect((await parseMime(buildMultipart('multipart/alternative', parts))).text).toBe(
       expectedText,
+    );
+  });
+
+  it('keeps a plain footer after a long HTML body', async () => {
+    const body = 'word '.repeat(200).trim();
+    const parts = [buildMimePart(HTML, `<p>${body}</p>`), buildMimePart(PLAIN, 'Footer')];
+
+    expect((await parseMime(buildMultipart('multipart/mixed', parts))).text).toBe(
+      `${body}\nFooter`,
     );
   });
 
@@ -94,10 +107,10 @@ describe('files', () => {
 
   it.each([
     ["filename*=utf-8''R%C3%BCckschein.pdf", 'Rückschein.pdf'],
-    ['filename="../../invoice.pdf"', '.._.._invoice.pdf'],
+    ['filename="../../invoice.pdf"', '_.._invoice.pdf'],
     ['filename=".."', 'attachment-1.pdf'],
     ["filename*=utf-8''a%E2%80%AEfdp.exe", 'afdp.exe'],
-    [`filename="${'a'.repeat(300)}.pdf"`, `${'a'.repeat(196)}.pdf`],
+    [`filename="${'a'.repeat(300)}.pdf"`, `${'a'.repeat(200)}.pdf`],
   ])('derives a safe file name (case %#)', async (parameter, fileName) => {
     const source = buildMime({
       'Content-Type': 'application/pdf',

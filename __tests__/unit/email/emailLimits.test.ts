@@ -70,10 +70,7 @@ it('stays far below the size of a Firestore document when every field is oversiz
 
 it.each([
   ['too many parts', buildMultipart('multipart/mixed', buildFileParts(1001))],
-  [
-    'quotes nested too deeply',
-    buildMime({ 'Content-Type': 'text/html' }, '<blockquote>'.repeat(101)),
-  ],
+  ['too many HTML lines', buildMime({ 'Content-Type': 'text/html' }, 'x\n&#10;'.repeat(30_000))],
   ['too many HTML tags', buildMime({ 'Content-Type': 'text/html' }, '<b>'.repeat(60_001))],
 ])('keeps sender, subject and source of a mail with %s', async (_fault, source) => {
   expect(await parseMime(source)).toMatchObject({
@@ -83,6 +80,20 @@ it.each([
     files: [{ mimeType: 'message/rfc822' }],
   });
 });
+
+it.each(['<blockquote>', '<blockquote></ul>', '<blockquote><!-- </blockquote> -->'])(
+  'indents only 12 of 200 levels of %s',
+  async (markup) => {
+    const parts = [
+      buildMimePart({ 'Content-Type': 'text/plain' }, 'Hello'),
+      buildMimePart({ 'Content-Type': 'text/html' }, `${markup.repeat(200)}Blue?`),
+    ];
+
+    const { text } = await parseMime(buildMultipart('multipart/mixed', parts));
+
+    expect(text).toBe(`Hello\n${'> '.repeat(12)}Blue?`);
+  },
+);
 
 it('yields a well-formed result for any sequence of MIME fragments', async () => {
   const fragment = constantFrom(

@@ -4,9 +4,15 @@ import { z } from 'zod';
 
 /**
  * `unavailable` refuses to open a mailbox, `disconnect` drops the connection, `stall` never answers,
- * and `append_refused` refuses copies to the Sent mailbox.
+ * `append_refused` refuses copies to the Sent mailbox, and `fetch_refused` answers NO for a damaged mail.
  */
-const imapFaultSchema = z.enum(['unavailable', 'disconnect', 'stall', 'append_refused']);
+const imapFaultSchema = z.enum([
+  'unavailable',
+  'disconnect',
+  'stall',
+  'append_refused',
+  'fetch_refused',
+]);
 
 const smtpFaultSchema = z.object({
   stage: z.enum(['login', 'recipient', 'data']),
@@ -26,7 +32,7 @@ export const mailboxChangesSchema = z.object({
   password: z.string().optional(),
   imapFault: imapFaultSchema.nullable().optional(),
   smtpFault: smtpFaultSchema.nullable().optional(),
-  /** The server refuses every FETCH of the content of these mails. */
+  /** A FETCH of the content of these mails drops the connection, as on a default Dovecot. */
   damagedUids: z.array(z.number()).optional(),
 });
 

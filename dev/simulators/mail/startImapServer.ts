@@ -32,9 +32,10 @@ function createFaultRules(mailboxes: SimulatedMailboxes): ScriptRule[] {
     {
       on: 'command',
       command: 'UID FETCH',
-      when: fetchesDamagedMail,
+      when: (context) => hasFault('fetch_refused')(context) && fetchesDamagedMail(context),
       send: '$TAG NO [CORRUPTION] Some messages could not be fetched\r\n',
     },
+    { on: 'command', command: 'UID FETCH', when: fetchesDamagedMail, close: true },
   ];
 }
 

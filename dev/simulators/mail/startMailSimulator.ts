@@ -73,5 +73,10 @@ export async function startMailSimulator(): Promise<void> {
   const credentials = await readTlsCredentials();
   const imapServer = await startImapServer(mailboxes, credentials);
   await startSmtpServer(mailboxes, credentials);
-  await startHttpServer('mailControl', createControlApi(mailboxes, imapServer.control));
+  const server = await startHttpServer(
+    'mailControl',
+    createControlApi(mailboxes, imapServer.control),
+  );
+  // A client that is busy encoding a large mail would not notice that its idle connection closed.
+  server.keepAliveTimeout = 0;
 }

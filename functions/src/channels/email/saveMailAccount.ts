@@ -2,7 +2,7 @@ import { emailSettingsSchema } from '@/domain/models/emailSettings';
 
 import type { MailAccount } from './mailAccount';
 import type { InboxStatus } from './polling/fetchMail';
-import { createCursor, getMailboxReference } from './polling/mailboxState';
+import { createCursor, getMailboxReference, NO_FAILURES } from './polling/mailboxState';
 import { getChannels } from '../../core/collections';
 import { findDocument } from '../../core/documents';
 import { firestore } from '../../core/firebaseAdmin';
@@ -42,7 +42,7 @@ export async function saveMailAccount(
     // An edit keeps the cursor, so the mail that arrived while the settings were wrong is imported.
     cursor: isSameMailbox ? previousCursor : newCursor,
     lease: null,
-    failureCount: 0,
+    ...NO_FAILURES,
   });
   await batch.commit();
 }

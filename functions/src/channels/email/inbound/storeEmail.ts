@@ -8,7 +8,7 @@ import { getReceiptId } from '../../../routing/receipts';
 import { findAttemptKey } from '../messageIds';
 import type { ParsedEmail } from '../parsing/parsedEmail';
 
-/** Shared by all mailboxes of the process: each thumbnail decodes a whole image. */
+/** Shared by all mailboxes of the process: each save holds a copy of its file's chunks. */
 const limitFileSaves = pLimit(8);
 
 /** The ids derive from the mail, so importing it again stores no second copy. */

@@ -1,14 +1,40 @@
-import { compile } from 'html-to-text';
+import { compile, type FormatCallback } from 'html-to-text';
 
 /** Parsing takes quadratic time in the nesting depth, which the number of tags bounds. */
 const MAX_TAG_COUNT = 60_000;
-/** Each level of quotes or lists copies all the text within it. */
-const MAX_INDENTATION_DEPTH = 100;
+const MAX_LINE_COUNT = 60_000;
+/** Each level of quotes or lists copies and lengthens every line within it. */
+const MAX_INDENTATION_DEPTH = 12;
+const LINE_BREAK_PATTERN = /\n|&(?:NewLine|#0*10(?!\d)|#x0*a(?![\da-f]))/i;
 const EMBEDDED_IMAGE_PATTERN = /src=["']data:(image\/[\w.+-]{1,40});base64,([\w+/=\s]*)["']/gi;
+
+/** A conversion is synchronous, so one counter serves all of them. */
+let indentationDepth = 0;
+
+/** The built-in formatter `formatName`, replaced by a plain block past `MAX_INDENTATION_DEPTH`. */
+function limitIndentation(formatName: string): FormatCallback {
+  return (element, walk, builder, options) => {
+    const name = indentationDepth < MAX_INDENTATION_DEPTH ? formatName : 'block';
+    indentationDepth += 1;
+    try {
+      builder.options.formatters[name]?.(element, walk, builder, options);
+    } finally {
+      indentationDepth -= 1;
+    }
+  };
+}
 
 const convertToText = compile({
   wordwrap: false,
+  formatters: {
+    limitedBlockquote: limitIndentation('blockquote'),
+    limitedOrderedList: limitIndentation('orderedList'),
+    limitedUnorderedList: limitIndentation('unorderedList'),
+  },
   selectors: [
+    { selector: 'blockquote', format: 'limitedBlockquote' },
+    { selector: 'ol', format: 'limitedOrderedList' },
+    { selector: 'ul', format: 'limitedUnorderedList' },
     { selector: 'a', options: { hideLinkHrefIfSameAsText: true, linkBrackets: ['(', ')'] } },
     { selector: 'img', format: 'skip' },
     { selector: 'title', format: 'skip' },
@@ -28,16 +54,10 @@ const convertToText = compile({
 });
 
 function assertConvertible(markup: string): void {
-  let tagCount = 0;
-  let depth = 0;
-  for (const [, slash, indentingTag] of markup.matchAll(/<(\/?)(blockquote|[ou]l\b)?/gi)) {
-    tagCount += 1;
-    if (indentingTag !== undefined) {
-      depth = Math.max(0, slash ? depth - 1 : depth + 1);
-    }
-    if (tagCount > MAX_TAG_COUNT || depth > MAX_INDENTATION_DEPTH) {
-      throw new Error(`HTML exceeds a limit at tagCount ${tagCount}, indentation depth ${depth}`);
-    }
+  const tagCount = markup.split('<', MAX_TAG_COUNT + 2).length - 1;
+  const lineCount = markup.split(LINE_BREAK_PATTERN, MAX_LINE_COUNT + 1).length;
+  if (tagCount > MAX_TAG_COUNT || lineCount > MAX_LINE_COUNT) {
+    throw new Error(`HTML exceeds a limit at tagCount ${tagCount}, lineCount ${lineCount}`);
   }
 }
 

@@ -16,7 +16,7 @@ const PARSER_OPTIONS: SimpleParserOptions = {
   keepDeliveryStatus: true,
   skipTextToHtml: true,
   // Longer markup is left to `convertHtml`, which bounds the work.
-  maxHtmlLengthToParse: 50_000,
+  maxHtmlLengthToParse: 500,
 };
 
 interface DecodedEmail {

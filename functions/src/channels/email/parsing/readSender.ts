@@ -1,9 +1,9 @@
-import { normalizeEmail } from '@/domain/rules/addresses';
+import { MAX_EMAIL_LENGTH, normalizeEmail } from '@/domain/rules/addresses';
 import { parseAddressHeader, type EmailAddress, type ParsedMail } from 'mailparser';
 
 import { cleanHeaderText, findHeader, listAddresses } from './headers';
 import type { EmailSender } from './parsedEmail';
-import { MAX_ADDRESS_LENGTH, MAX_DISPLAY_NAME_LENGTH } from '../limits';
+import { MAX_SENDER_NAME_LENGTH } from '../limits';
 
 /** Looser than the rule for typed input: any address that a reply could reach identifies a contact. */
 const ADDRESS_PATTERN = /^[^\s<>\p{Cc}]+@[^\s<>@\p{Cc}]+$/u;
@@ -17,7 +17,7 @@ function listMailboxes(entries: EmailAddress[]): Mailbox[] {
   return entries
     .flatMap((entry) => entry.group ?? [entry])
     .map(({ address = '', name }) => ({ address: normalizeEmail(address), name }))
-    .filter(({ address }) => address.length <= MAX_ADDRESS_LENGTH && ADDRESS_PATTERN.test(address));
+    .filter(({ address }) => address.length <= MAX_EMAIL_LENGTH && ADDRESS_PATTERN.test(address));
 }
 
 function readMailboxes(mail: ParsedMail, headerName: string): Mailbox[] {
@@ -40,7 +40,7 @@ export function readSender(mail: ParsedMail, shopAddress: string | null): EmailS
   const replyTo = readMailboxes(mail, 'reply-to').find(({ address }) => address !== shopAddress);
   const contact = replyTo ?? from;
   const fromName = contact?.address === from?.address ? mail.from?.value[0]?.name : undefined;
-  const name = cleanHeaderText(contact?.name || (fromName ?? ''), MAX_DISPLAY_NAME_LENGTH);
+  const name = cleanHeaderText(contact?.name || (fromName ?? ''), MAX_SENDER_NAME_LENGTH);
   return {
     fromAddress: from?.address ?? null,
     contactAddress: contact?.address ?? null,

@@ -1,5 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 
+import { updateLeasedMailbox, type MailboxState } from './mailboxState';
 import { getChannels } from '../../../core/collections';
 import { findDocument } from '../../../core/documents';
 import { clearChannelError, reportChannelError } from '../../channelState';
@@ -10,22 +11,29 @@ import { verifySmtpLogin } from '../transport/smtpConnection';
 /** Failed polls in a row that make a fault persistent. Providers also refuse single valid logins. */
 export const PERSISTENT_FAILURE_COUNTS = { imap_authentication_failed: 2, imap_unreachable: 5 };
 
-export async function reportPollFailure(
-  workspaceId: string,
-  error: unknown,
-  failureCount: number,
-): Promise<void> {
-  const channelError =
-    classifyConnectionError(error) === 'mail_login_refused'
-      ? 'imap_authentication_failed'
-      : 'imap_unreachable';
-  if (failureCount >= PERSISTENT_FAILURE_COUNTS[channelError]) {
-    await reportChannelError(workspaceId, 'email', channelError);
+/** Ends the lease, counts the failure and puts the channel in `error` once it is persistent. */
+export async function recordPollFailure(leased: MailboxState, error: unknown): Promise<void> {
+  const isLoginRefused = classifyConnectionError(error) === 'mail_login_refused';
+  const state = await updateLeasedMailbox(leased, {
+    lease: null,
+    failureCount: leased.failureCount + 1,
+    refusedLoginCount: isLoginRefused ? leased.refusedLoginCount + 1 : 0,
+  });
+  if (state === null) {
+    return;
+  }
+  if (state.refusedLoginCount >= PERSISTENT_FAILURE_COUNTS.imap_authentication_failed) {
+    await reportChannelError(state.workspaceId, 'email', 'imap_authentication_failed');
+  } else if (state.failureCount >= PERSISTENT_FAILURE_COUNTS.imap_unreachable) {
+    await reportChannelError(state.workspaceId, 'email', 'imap_unreachable');
   }
 }
 
 /** Runs after a successful poll. `error` blocks sending, so only a login can show that SMTP is back. */
-export async function recoverChannel(workspaceId: string, account: MailAccount): Promise<void> {
+export async function recoverEmailChannel(
+  workspaceId: string,
+  account: MailAccount,
+): Promise<void> {
   const channel = await findDocument(getChannels(workspaceId).doc('email'));
   const lastError = channel?.data.lastError ?? null;
   if (lastError === null) {

@@ -4,6 +4,9 @@ import type { FetchMessageObject, FetchQueryObject, ImapFlow } from 'imapflow';
 import { MAX_EMAIL_BYTES } from '../limits';
 import type { RawEmail } from '../parsing/parsedEmail';
 
+/** The announced size up to which mails share one FETCH. */
+export const MAX_DOWNLOAD_BYTES = 4 * 1024 * 1024;
+
 export interface InboxStatus {
   uidValidity: string;
   /** 0 for an empty inbox. */
@@ -50,24 +53,61 @@ export async function searchUids(
   return uids.sort((first, second) => first - second);
 }
 
-async function fetchByUid(
+/** Yields one response at a time, so that the caller decides how much of it stays in memory. */
+async function* fetchByUid(
   client: ImapFlow,
   uids: number[],
   query: FetchQueryObject,
-): Promise<FetchMessageObject[]> {
-  return uids.length === 0 ? [] : client.fetchAll(uids, query, { uid: true });
+): AsyncGenerator<FetchMessageObject> {
+  if (uids.length === 0) {
+    return;
+  }
+  for await (const response of client.fetch(uids, query, { uid: true })) {
+    if (uids.includes(response.uid)) {
+      yield response;
+    }
+  }
 }
 
 /** Leaves out the mails that another client has removed. */
 export async function listMails(client: ImapFlow, uids: number[]): Promise<MailListing[]> {
-  const responses = await fetchByUid(client, uids, { size: true, internalDate: true });
-  return responses
-    .flatMap(({ uid, size, internalDate }) => {
+  const listings = new Map<number, MailListing>();
+  const responses = fetchByUid(client, uids, { size: true, internalDate: true });
+  for await (const { uid, size, internalDate } of responses) {
+    // A response without a size only announces that another client changed a flag.
+    if (size !== undefined) {
       const receivedAt = internalDate instanceof Date ? internalDate.getTime() : Date.now();
-      // A response without a size only announces that another client changed a flag.
-      return size === undefined ? [] : [{ uid, sizeBytes: size, receivedAt }];
-    })
-    .sort((first, second) => first.uid - second.uid);
+      listings.set(uid, { uid, sizeBytes: size, receivedAt });
+    }
+  }
+  return [...listings.values()].sort((first, second) => first.uid - second.uid);
+}
+
+/** Some servers only estimate sizes. One that sends far more than it announced is cut off. */
+async function fetchSources(
+  client: ImapFlow,
+  listings: MailListing[],
+  query: FetchQueryObject,
+): Promise<Map<number, Buffer>> {
+  const announcedBytes = listings.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+  const maxBytes = 2 * Math.min(Math.max(announcedBytes, MAX_DOWNLOAD_BYTES), MAX_EMAIL_BYTES);
+  const uids = listings.map(({ uid }) => uid);
+  const sources = new Map<number, Buffer>();
+  let receivedBytes = 0;
+  for await (const { uid, headers, source = headers } of fetchByUid(client, uids, query)) {
+    if (source !== undefined) {
+      receivedBytes += source.length;
+      sources.set(uid, source);
+    }
+    if (receivedBytes > maxBytes) {
+      throw new Error(`FETCH returned ${receivedBytes} bytes for announcedBytes ${announcedBytes}`);
+    }
+  }
+  return sources;
+}
+
+function isOversized({ sizeBytes }: MailListing): boolean {
+  return sizeBytes > MAX_EMAIL_BYTES;
 }
 
 /** Of a mail above `MAX_EMAIL_BYTES`, only the header is downloaded. */
@@ -75,19 +115,14 @@ export async function downloadMails(
   client: ImapFlow,
   listings: MailListing[],
 ): Promise<FetchedEmail[]> {
-  const oversizedUids = listings
-    .filter(({ sizeBytes }) => sizeBytes > MAX_EMAIL_BYTES)
-    .map(({ uid }) => uid);
-  const regularUids = listings.map(({ uid }) => uid).filter((uid) => !oversizedUids.includes(uid));
-  const responses = [
-    ...(await fetchByUid(client, regularUids, { source: true })),
-    ...(await fetchByUid(client, oversizedUids, { headers: true })),
-  ];
-  const sources = new Map(
-    responses.flatMap(({ uid, headers, source = headers }) => (source ? [[uid, source]] : [])),
-  );
-  return listings.flatMap(({ uid, receivedAt }) => {
+  const regularListings = listings.filter((listing) => !isOversized(listing));
+  const sources = new Map([
+    ...(await fetchSources(client, regularListings, { source: true })),
+    ...(await fetchSources(client, listings.filter(isOversized), { headers: true })),
+  ]);
+  return listings.flatMap((listing) => {
+    const { uid, receivedAt } = listing;
     const source = sources.get(uid);
-    return source ? [{ uid, source, receivedAt, isOversized: oversizedUids.includes(uid) }] : [];
+    return source ? [{ uid, source, receivedAt, isOversized: isOversized(listing) }] : [];
   });
 }

@@ -2,18 +2,20 @@ import { startOfSecond } from 'date-fns/startOfSecond';
 import { subDays } from 'date-fns/subDays';
 
 import { listMails, openInbox, searchUids } from './fetchMail';
-import { importBatch, type ImportContext } from './importBatch';
-import {
-  getUidScope,
-  updateLeasedMailbox,
-  type MailboxCursor,
-  type MailboxState,
-} from './mailboxState';
+import { importDownload, planDownloads, type ImportContext } from './importDownload';
+import { getUidScope, type MailboxCursor } from './mailboxState';
 
 const BATCH_SIZE = 100;
 
-/** So many failures are an outage, not bad mails. The cursor then waits in place. */
+/** So many failures are an outage, not bad mails. `lastUid` then stops advancing. */
 const MAX_RETRY_UID_COUNT = 500;
+
+interface ImportOptions {
+  /** No further download starts after this time. The next poll continues from the cursor. */
+  stopAt: number;
+  /** Called before each download. False means that the poll has lost its lease. */
+  saveCursor: (cursor: MailboxCursor) => Promise<boolean>;
+}
 
 /** Starts over by arrival date. Receipts keep the mails that were already imported from doubling. */
 function startRescan(cursor: MailboxCursor, uidScope: string): MailboxCursor {
@@ -22,50 +24,70 @@ function startRescan(cursor: MailboxCursor, uidScope: string): MailboxCursor {
   return { ...cursor, uidScope, lastUid: 0, retryUids: [], rescanSince };
 }
 
-async function importUids(
-  context: ImportContext,
-  cursor: MailboxCursor,
-  uids: number[],
-): Promise<MailboxCursor> {
-  const listings = await listMails(context.client, uids);
-  const failedUids = await importBatch(
-    context,
-    listings.filter(({ receivedAt }) => receivedAt >= (cursor.rescanSince ?? -Infinity)),
-  );
+/** Marks `uids` as processed, except `retryUids`, which go to the end of the retry list. */
+function advanceCursor(cursor: MailboxCursor, uids: number[], retryUids: number[]): MailboxCursor {
   return {
     ...cursor,
     lastUid: Math.max(cursor.lastUid, ...uids),
-    retryUids: [...cursor.retryUids.filter((uid) => !uids.includes(uid)), ...failedUids],
+    retryUids: [...cursor.retryUids.filter((uid) => !uids.includes(uid)), ...retryUids],
   };
 }
 
+/** New mail comes first and retries go singly, so a mail that always fails delays no other. */
+function* generateBatches(newUids: number[], getRetryUids: () => number[]): Generator<number[]> {
+  for (let index = 0; index < newUids.length; index += BATCH_SIZE) {
+    if (getRetryUids().length > MAX_RETRY_UID_COUNT) {
+      break;
+    }
+    yield newUids.slice(index, index + BATCH_SIZE);
+  }
+  yield* getRetryUids().map((uid) => [uid]);
+}
+
 /**
- * Imports the mail after the cursor of `leased`, saves the cursor after each batch, and returns the
- * final cursor. It starts no further batch after `stopAt`; the next poll continues from there.
+ * Imports the mail after `savedCursor` and returns the final cursor. Each download is first saved as
+ * a retry, so one that ends the connection or the process is not the first of the next poll.
  */
 export async function importNewMail(
   context: ImportContext,
-  leased: MailboxState,
-  stopAt: number,
+  savedCursor: MailboxCursor,
+  { stopAt, saveCursor }: ImportOptions,
 ): Promise<MailboxCursor> {
   const startedAt = Date.now();
   const inbox = await openInbox(context.client);
   const uidScope = getUidScope(context.account, inbox);
-  let cursor =
-    leased.cursor.uidScope === uidScope ? leased.cursor : startRescan(leased.cursor, uidScope);
+  let cursor = savedCursor.uidScope === uidScope ? savedCursor : startRescan(savedCursor, uidScope);
+  const since = cursor.rescanSince;
   const newUids = await searchUids(context.client, {
     firstUid: cursor.lastUid + 1,
     lastUid: inbox.highestUid,
-    since: cursor.rescanSince,
+    since,
   });
 
-  const pendingUids = [...cursor.retryUids, ...newUids];
-  while (pendingUids.length > 0) {
-    cursor = await importUids(context, cursor, pendingUids.splice(0, BATCH_SIZE));
-    const hasLease = (await updateLeasedMailbox(leased, { cursor })) !== null;
-    if (!hasLease || Date.now() > stopAt || cursor.retryUids.length > MAX_RETRY_UID_COUNT) {
-      return cursor;
+  for (const batchUids of generateBatches(newUids, () => cursor.retryUids)) {
+    const listings = await listMails(context.client, batchUids);
+    const downloads = planDownloads(
+      listings.filter(({ receivedAt }) => since === null || receivedAt >= since),
+    );
+    const failedUids: number[] = [];
+    for (const download of downloads) {
+      const uids = download.listings.map(({ uid }) => uid);
+      cursor = advanceCursor(cursor, uids, uids);
+      if (!(await saveCursor(cursor))) {
+        return cursor;
+      }
+      const storedUids = await importDownload(context, download);
+      cursor = advanceCursor(cursor, storedUids, []);
+      failedUids.push(...uids.filter((uid) => !storedUids.includes(uid)));
+      if (Date.now() > stopAt) {
+        return cursor;
+      }
     }
+    // Also covers the mails that were removed or are older than `since`.
+    cursor = advanceCursor(cursor, batchUids, failedUids);
+  }
+  if (newUids.some((uid) => uid > cursor.lastUid)) {
+    return cursor;
   }
   return {
     ...cursor,

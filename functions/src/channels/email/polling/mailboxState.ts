@@ -21,7 +21,7 @@ const cursorSchema = z.object({
   /** Identifies the server, account and UIDVALIDITY within which the UIDs below are valid. */
   uidScope: z.string(),
   lastUid: z.number(),
-  /** Mails at or below `lastUid` that could not be stored. Every poll tries them again. */
+  /** Mails at or below `lastUid` that are not stored yet. Every poll tries them again. */
   retryUids: z.array(z.number()),
   /** Set from a change of `uidScope` until the import has caught up. Older mail is skipped. */
   rescanSince: epochMsSchema.nullable(),
@@ -37,7 +37,11 @@ export const mailboxStateSchema = z.object({
   lease: z.object({ id: z.string(), expiresAt: epochMsSchema }).nullable(),
   /** Polls that failed in a row. */
   failureCount: z.number(),
+  /** Logins that were refused in a row. */
+  refusedLoginCount: z.number(),
 });
+
+export const NO_FAILURES = { failureCount: 0, refusedLoginCount: 0 };
 
 export type MailboxCursor = z.infer<typeof cursorSchema>;
 export type MailboxState = z.infer<typeof mailboxStateSchema>;

@@ -1,25 +1,14 @@
 import * as logger from 'firebase-functions/logger';
 
-import { recoverChannel, reportPollFailure } from './channelHealth';
+import { recordPollFailure, recoverEmailChannel } from './channelHealth';
 import { importNewMail } from './importNewMail';
-import { acquireLease, updateLeasedMailbox, type MailboxState } from './mailboxState';
+import { acquireLease, NO_FAILURES, updateLeasedMailbox, type MailboxCursor } from './mailboxState';
 import { findMailAccount } from '../mailAccount';
 import { describeError } from '../transport/connectionErrors';
 import { withImapConnection } from '../transport/imapConnection';
 
 const POLL_TIMEOUT_MS = 180_000;
 const LEASE_MARGIN_MS = 30_000;
-
-async function recordFailure(leased: MailboxState, error: unknown): Promise<void> {
-  const { workspaceId } = leased;
-  const failureCount = leased.failureCount + 1;
-  logger.warn(
-    `Poll of ${workspaceId} failed (failureCount ${failureCount}): ${describeError(error)}`,
-  );
-  if ((await updateLeasedMailbox(leased, { lease: null, failureCount })) !== null) {
-    await reportPollFailure(workspaceId, error, failureCount);
-  }
-}
 
 /**
  * Imports a workspace's new mail, also while its subscription gate is closed, and keeps the
@@ -31,16 +20,28 @@ export async function pollMailbox(workspaceId: string, timeoutMs = POLL_TIMEOUT_
   if (leased === null || account === null) {
     return;
   }
-  // The last batch has half of the time to finish.
+  // The last download has half of the time to finish.
   const stopAt = Date.now() + timeoutMs / 2;
+  let downloadCount = 0;
+  const saveCursor = async (cursor: MailboxCursor): Promise<boolean> => {
+    downloadCount += 1;
+    return (await updateLeasedMailbox(leased, { cursor })) !== null;
+  };
   try {
     const cursor = await withImapConnection(account, timeoutMs, (client) =>
-      importNewMail({ workspaceId, account, client }, leased, stopAt),
+      importNewMail({ workspaceId, account, client }, leased.cursor, { stopAt, saveCursor }),
     );
-    await updateLeasedMailbox(leased, { cursor, lease: null, failureCount: 0 });
+    await updateLeasedMailbox(leased, { cursor, lease: null, ...NO_FAILURES });
   } catch (error) {
-    await recordFailure(leased, error);
-    return;
+    logger.warn(
+      `Poll of ${workspaceId} failed at downloadCount ${downloadCount}: ${describeError(error)}`,
+    );
+    if (downloadCount === 0) {
+      await recordPollFailure(leased, error);
+      return;
+    }
+    // The account works. Dovecot, for one, disconnects on every FETCH of a damaged mail.
+    await updateLeasedMailbox(leased, { lease: null, ...NO_FAILURES });
   }
-  await recoverChannel(workspaceId, account);
+  await recoverEmailChannel(workspaceId, account);
 }

@@ -2,14 +2,19 @@ import * as logger from 'firebase-functions/logger';
 import type { ImapFlow } from 'imapflow';
 import pLimit from 'p-limit';
 
-import { downloadMails, type FetchedEmail, type MailListing } from './fetchMail';
+import {
+  downloadMails,
+  MAX_DOWNLOAD_BYTES,
+  type FetchedEmail,
+  type MailListing,
+} from './fetchMail';
 import type { MailAccount } from '../mailAccount';
 import { describeError, parseMailError } from '../transport/connectionErrors';
 
-const MAX_DOWNLOAD_BYTES = 4 * 1024 * 1024;
+export const MAX_LARGE_DOWNLOAD_COUNT = 2;
 
 /** Shared by all mailboxes of the process: a mail takes several times its size while it is parsed. */
-const limitLargeDownloads = pLimit(2);
+export const limitLargeDownloads = pLimit(MAX_LARGE_DOWNLOAD_COUNT);
 
 export interface ImportContext {
   workspaceId: string;
@@ -23,7 +28,7 @@ interface Download {
 }
 
 /** Consecutive mails of up to `MAX_DOWNLOAD_BYTES` in all. A larger mail is downloaded alone. */
-function planDownloads(listings: MailListing[]): Download[] {
+export function planDownloads(listings: MailListing[]): Download[] {
   const downloads: Download[] = [];
   for (const listing of listings) {
     const download = downloads.at(-1);
@@ -37,8 +42,8 @@ function planDownloads(listings: MailListing[]): Download[] {
   return downloads;
 }
 
-/** A server refuses a whole FETCH for one damaged mail, so the others are then fetched singly. */
-async function downloadReadableMails(
+/** A server refuses a whole FETCH for one damaged mail, and the connection stays usable. */
+async function downloadUnlessRefused(
   context: ImportContext,
   listings: MailListing[],
 ): Promise<FetchedEmail[]> {
@@ -49,33 +54,33 @@ async function downloadReadableMails(
       throw error;
     }
     logger.warn(`FETCH in workspace ${context.workspaceId} was refused: ${describeError(error)}`);
+    return [];
   }
-  const mails: FetchedEmail[] = [];
-  for (const listing of listings.length > 1 ? listings : []) {
-    mails.push(...(await downloadReadableMails(context, [listing])));
-  }
-  return mails;
 }
 
-async function importDownload(context: ImportContext, download: Download): Promise<number[]> {
-  const mails = await downloadReadableMails(context, download.listings);
+async function downloadAndStoreMails(
+  context: ImportContext,
+  download: Download,
+): Promise<number[]> {
+  const mails = await downloadUnlessRefused(context, download.listings);
   // Loaded on demand: the parsers would lengthen the cold start of every function.
   const { storeMails } = await import('./storeMails');
   return storeMails(context.workspaceId, context.account.address, mails);
 }
 
-/** Imports the listed mails, and returns the UIDs of those that must be tried again. */
-export async function importBatch(
+/**
+ * Returns the UIDs of the stored mails. A large download is skipped while `limitLargeDownloads` is
+ * exhausted, because waiting would tie this mailbox to the speed of other servers.
+ */
+export async function importDownload(
   context: ImportContext,
-  listings: MailListing[],
+  download: Download,
 ): Promise<number[]> {
-  const storedUids: number[] = [];
-  for (const download of planDownloads(listings)) {
-    const uids =
-      download.sizeBytes > MAX_DOWNLOAD_BYTES
-        ? await limitLargeDownloads(importDownload, context, download)
-        : await importDownload(context, download);
-    storedUids.push(...uids);
+  if (download.sizeBytes <= MAX_DOWNLOAD_BYTES) {
+    return downloadAndStoreMails(context, download);
   }
-  return listings.map(({ uid }) => uid).filter((uid) => !storedUids.includes(uid));
+  const { activeCount, pendingCount } = limitLargeDownloads;
+  return activeCount + pendingCount < MAX_LARGE_DOWNLOAD_COUNT
+    ? limitLargeDownloads(downloadAndStoreMails, context, download)
+    : [];
 }
