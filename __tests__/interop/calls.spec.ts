@@ -57,6 +57,30 @@ test('an outbound call carries audio both ways and leaves one log', async ({
   ]);
 });
 
+test('a REFER within a call is refused', async ({ workspace, customer, openApp }) => {
+  const app = await openApp(workspace.agent);
+  await connectOutboundCall(app, customer);
+
+  // The app has no transfer, so its BYE is rewritten.
+  const response = await app.page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const sendFrame = Reflect.get(WebSocket.prototype, 'send');
+        WebSocket.prototype.send = function (frame: string) {
+          this.addEventListener('message', ({ data }) => {
+            if (/CSeq: \d+ REFER/.test(data)) {
+              resolve(data);
+            }
+          });
+          sendFrame.call(this, frame.replaceAll('BYE', 'REFER'));
+        };
+        window.device.port.hangUp();
+      }),
+  );
+
+  expect(response).toContain('SIP/2.0 405');
+});
+
 test('mute silences the agent until it is switched off', async ({
   workspace,
   customer,

@@ -6,6 +6,8 @@ import { directionSchema, idSchema } from './common';
 export const callEventSchema = z.object({
   type: z.enum(['ringing', 'answered', 'ended', 'missed', 'failed']),
   callId: z.string().min(1).max(1024),
+  /** The gateway's own id of an outbound call. It distinguishes calls with the same `callId`. */
+  dialogId: z.string().max(64).optional(),
   direction: directionSchema,
   /** A number, or a word such as "anonymous" when the caller withheld it. */
   from: z.string(),

@@ -43,6 +43,18 @@ it('creates the call log when the call starts to ring', async () => {
   ]);
 });
 
+it('logs an outbound call that reuses the callId of a missed call', async () => {
+  const missedEvents = buildTestCallEvents(workspace);
+  const ids = { callId: missedEvents[0]?.callId, dialogId: '1' };
+  const outboundEvents = buildTestCallEvents(workspace, { direction: 'outbound', durationSec: 5 });
+  await deliverCallEvents(...missedEvents);
+
+  await deliverCallEvents(...outboundEvents.map((event) => ({ ...event, ...ids })));
+
+  const outcomes = (await listCallLogs(workspace)).map(({ outcome }) => outcome);
+  expect(outcomes.sort()).toEqual(['answered', 'missed']);
+});
+
 describe('a missed call', () => {
   it('reopens a closed conversation and starts the wait', async () => {
     await createClosedConversation();

@@ -30,6 +30,10 @@ async function findAgent(workspaceId: string, agentId: string | undefined): Prom
   return agent?.data.workspaceId === workspaceId ? agent.data : null;
 }
 
+function getCallKey({ callId, dialogId }: CallEvent): string {
+  return dialogId === undefined ? callId : `${callId} ${dialogId}`;
+}
+
 /** Creates the log of a ringing call, whichever of its events arrives first. */
 async function routeCall(workspace: Workspace, event: CallEvent): Promise<EntryLocation> {
   const channel = await findDocument(getChannels(workspace.id).doc('phone'));
@@ -42,7 +46,7 @@ async function routeCall(workspace: Workspace, event: CallEvent): Promise<EntryL
   const [fromNumber, toNumber] = orderCallParties(direction, [customerNumber ?? '', shopNumber]);
 
   return routeInboundEvent(workspace.id, {
-    providerId: callId,
+    providerId: getCallKey(event),
     sender: {
       channel: 'phone',
       address: customerNumber,
@@ -77,7 +81,7 @@ export async function recordCallEvent(event: CallEvent): Promise<void> {
   const [, shopNumber] = orderCallParties(event.direction, [event.from, event.to]);
   const workspace = await requireWorkspace(shopNumber);
   const [receipt, agent] = await Promise.all([
-    findDocument(getReceiptReference(workspace.id, 'phone', event.callId)),
+    findDocument(getReceiptReference(workspace.id, 'phone', getCallKey(event))),
     findAgent(workspace.id, event.agentId),
   ]);
   const { conversationId, entryId } = receipt?.data ?? (await routeCall(workspace, event));
