@@ -2,6 +2,7 @@
 
 export const AGENTS_PATH = 'agents';
 export const INVITES_PATH = 'invites';
+export const PHONE_NUMBERS_PATH = 'phoneNumbers';
 export const WORKSPACES_PATH = 'workspaces';
 
 export const ENTRY_COLLECTION_NAMES = ['messages', 'calls', 'notes'] as const;

@@ -18,6 +18,9 @@ export function formatLimitViolation(violation: LimitViolation<Attachment>): str
   if (violation.type === 'file_count') {
     return i18n.t('attachments.limit.file_count', { maxCount: MAX_REPLY_FILE_COUNT });
   }
+  if (violation.type === 'file_type') {
+    return i18n.t('attachments.limit.file_type', { fileName: violation.file.fileName });
+  }
   const sizes = {
     size: formatFileSize(violation.sizeBytes),
     maxSize: formatFileSize(violation.maxBytes),

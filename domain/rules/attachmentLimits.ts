@@ -4,6 +4,7 @@ import type { TextChannelType } from '../models/common';
 type SizedFile = Pick<Attachment, 'mimeType' | 'sizeBytes'>;
 
 export type LimitViolation<File> =
+  | { type: 'file_type'; file: File }
   | { type: 'file_size'; file: File; sizeBytes: number; maxBytes: number }
   | { type: 'total_size'; sizeBytes: number; maxBytes: number }
   | { type: 'file_count' };
@@ -30,6 +31,20 @@ const WHATSAPP_MEDIA_TYPES = new Map<string, Attachment['kind']>([
   ['audio/ogg', 'audio'],
 ]);
 
+/** The other types that the Cloud API's media upload accepts. */
+const WHATSAPP_DOCUMENT_TYPES = new Set([
+  'application/msword',
+  'application/pdf',
+  'application/vnd.ms-excel',
+  'application/vnd.ms-powerpoint',
+  'application/vnd.openxmlformats-officedocument.presentationml.presentation',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+  'audio/opus',
+  'image/webp',
+  'text/plain',
+]);
+
 const WHATSAPP_MAX_BYTES: Record<Attachment['kind'], number> = {
   image: 5 * MEGABYTE,
   video: 16 * MEGABYTE,
@@ -40,6 +55,14 @@ const WHATSAPP_MAX_BYTES: Record<Attachment['kind'], number> = {
 /** A format that WhatsApp does not show or play is sent as a document. */
 export function getWhatsappMediaType(mimeType: string): Attachment['kind'] {
   return WHATSAPP_MEDIA_TYPES.get(mimeType) ?? 'document';
+}
+
+function isAcceptedType(channel: TextChannelType, mimeType: string): boolean {
+  return (
+    channel === 'email' ||
+    WHATSAPP_MEDIA_TYPES.has(mimeType) ||
+    WHATSAPP_DOCUMENT_TYPES.has(mimeType)
+  );
 }
 
 export function getMaxAttachmentBytes(channel: TextChannelType, mimeType: string): number {
@@ -58,6 +81,9 @@ export function findLimitViolation<File extends SizedFile>(
   files: File[],
 ): LimitViolation<File> | null {
   for (const file of files) {
+    if (!isAcceptedType(channel, file.mimeType)) {
+      return { type: 'file_type', file };
+    }
     const maxBytes = getMaxAttachmentBytes(channel, file.mimeType);
     if (file.sizeBytes !== null && file.sizeBytes > maxBytes) {
       return { type: 'file_size', file, sizeBytes: file.sizeBytes, maxBytes };
@@ -68,8 +94,4 @@ export function findLimitViolation<File extends SizedFile>(
     return { type: 'total_size', sizeBytes, maxBytes: MAX_ATTACHMENT_BYTES };
   }
   return files.length > MAX_REPLY_FILE_COUNT ? { type: 'file_count' } : null;
-}
-
-export function exceedsAttachmentLimit(channel: TextChannelType, files: SizedFile[]): boolean {
-  return findLimitViolation(channel, files) !== null;
 }

@@ -1,5 +1,6 @@
 import { startOfSecond } from 'date-fns/startOfSecond';
 
+import { getWindowChanges } from './whatsappWindow';
 import type { Conversation, EntryPreview } from '../models/conversation';
 import type { Message } from '../models/message';
 
@@ -81,11 +82,7 @@ function advanceWindow(conversation: Conversation, entry: SummaryEntry): Partial
     return {};
   }
   // WhatsApp counts the window from its own timestamp, which has whole seconds.
-  const sentAt = startOfSecond(entry.createdAt).getTime();
-  const { lastInboundWhatsappAt } = conversation;
-  return sentAt > (lastInboundWhatsappAt[senderAddress] ?? 0)
-    ? { lastInboundWhatsappAt: { ...lastInboundWhatsappAt, [senderAddress]: sentAt } }
-    : {};
+  return getWindowChanges(conversation, senderAddress, startOfSecond(entry.createdAt).getTime());
 }
 
 function advanceThread(conversation: Conversation, entry: SummaryEntry): Partial<Conversation> {

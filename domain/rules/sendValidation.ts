@@ -1,8 +1,4 @@
-import {
-  exceedsAttachmentLimit,
-  getWhatsappMediaType,
-  MAX_ATTACHMENT_COUNT,
-} from './attachmentLimits';
+import { findLimitViolation, getWhatsappMediaType, MAX_ATTACHMENT_COUNT } from './attachmentLimits';
 import { isSendableWhatsappTemplate, listMissingPlaceholders } from './placeholders';
 import { hasRecipient } from './recipients';
 import { isWhatsappWindowOpen } from './whatsappWindow';
@@ -65,10 +61,14 @@ export function findContentError(content: OutboundContent): SendError | null {
   if (channel === 'email' && (content.subject ?? '').trim() === '') {
     return 'subject_required';
   }
-  if (content.attachments.length > MAX_ATTACHMENT_COUNT[channel]) {
+  const violation = findLimitViolation(channel, content.attachments);
+  if (
+    violation?.type === 'file_type' ||
+    content.attachments.length > MAX_ATTACHMENT_COUNT[channel]
+  ) {
     return 'attachment_rejected';
   }
-  return exceedsAttachmentLimit(channel, content.attachments) ? 'attachment_too_large' : null;
+  return violation === null ? null : 'attachment_too_large';
 }
 
 function findWhatsappError(content: OutboundContent, context: SendContext): SendError | null {

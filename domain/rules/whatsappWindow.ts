@@ -20,3 +20,14 @@ export function isWhatsappWindowOpen(
   const windowEnd = getWhatsappWindowEnd(conversation, address);
   return windowEnd !== null && now <= windowEnd;
 }
+
+/** Restarts the window of `address` at `sentAt`, unless a later message already has. */
+export function getWindowChanges(
+  { lastInboundWhatsappAt }: Conversation,
+  address: string,
+  sentAt: number,
+): Partial<Conversation> {
+  return sentAt > (lastInboundWhatsappAt[address] ?? 0)
+    ? { lastInboundWhatsappAt: { ...lastInboundWhatsappAt, [address]: sentAt } }
+    : {};
+}

@@ -1,6 +1,7 @@
 import { subHours } from 'date-fns/subHours';
 import { getAuth } from 'firebase-admin/auth';
 
+import { connectEmailChannel } from '@/dev/seed/connectEmailChannel';
 import { createAgent, createWorkspace } from '@/dev/seed/createWorkspace';
 import { deleteAccount } from '@/functions/src/accounts';
 import { getConversations, getWorkspaces } from '@/functions/src/core/collections';
@@ -137,6 +138,31 @@ it("deletes the only member's workspace with its data, invites and phone number"
   expect(await getWorkspaces().doc(workspace.id).listCollections()).toEqual([]);
   expect(await listInvites(workspace)).toEqual([]);
   expect((await phoneNumber.get()).exists).toBe(false);
+});
+
+it('stops the channels before deleting, and deletes what a running import writes', async () => {
+  const workspace = await createSoloWorkspace();
+  const reference = getWorkspaces().doc(workspace.id);
+  await connectEmailChannel(workspace.id);
+  await reference.collection('attachments').add({});
+  let channelDocuments;
+  const spy = jest.spyOn(firestore, 'recursiveDelete').mockImplementation(async (collection) => {
+    if (collection.id !== 'attachments') {
+      return;
+    }
+    spy.mockRestore();
+    channelDocuments = [
+      ...(await listDocuments(reference.collection('channelSecrets'))),
+      ...(await listDocuments(reference.collection('mailboxes'))),
+    ];
+    await firestore.recursiveDelete(collection);
+    await reference.collection('attachments').add({});
+  });
+
+  await requestDeletion(workspace.admin, { isConfirmed: true });
+
+  expect(channelDocuments).toEqual([]);
+  expect(await reference.listCollections()).toEqual([]);
 });
 
 it('lets the last admin behind a closed gate delete the workspace, and keeps other accounts', async () => {

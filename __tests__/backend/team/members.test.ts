@@ -1,8 +1,8 @@
 import { createAgent } from '@/dev/seed/createWorkspace';
+import { getNotes } from '@/dev/seed/getNotes';
 import { buildConversation } from '@/domain/models/conversation';
 import { isActiveAdmin } from '@/domain/rules/teamRoles';
 import { markConversationUnread } from '@/functions/src/conversations';
-import { getNotes } from '@/dev/seed/getNotes';
 import { getConversations } from '@/functions/src/core/collections';
 import { firestore } from '@/functions/src/core/firebaseAdmin';
 import { getDeviceTokens } from '@/functions/src/push/deviceTokens';

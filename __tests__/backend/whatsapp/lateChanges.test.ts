@@ -10,6 +10,7 @@ import { routeMessage } from '../../support/backend/inbound';
 import { getConversation } from '../../support/backend/records';
 import {
   createWhatsappWorkspace,
+  getWhatsappChannel,
   postWebhookItems,
   retryReply,
   sendWhatsappReply,
@@ -69,6 +70,21 @@ it('keeps the window open when an older conversation is reopened', async () => {
     conversationId: older.conversationId,
     status: 'sent',
   });
+});
+
+it('keeps the channel connected when a superseded attempt is reported as unpaid', async () => {
+  await routeMessage(workspace);
+  const message = await sendWhatsappReply(workspace);
+  await reportFailure(message);
+  await retryReply(workspace, message);
+
+  await whatsappSimulator.emitStatus(workspace.account, {
+    providerMessageId: String(message.providerMessageId),
+    status: 'failed',
+    errorCode: 131042,
+  });
+
+  expect(await getWhatsappChannel(workspace)).toMatchObject({ state: 'connected' });
 });
 
 describe('the conversation of a deleted contact', () => {

@@ -129,8 +129,17 @@ describe('attachment', () => {
     expect(await listSentMessages()).toMatchObject([{ type: 'audio' }]);
   });
 
-  it('fails the message when WhatsApp refuses the format', async () => {
-    const attachmentId = await uploadFile('photos.zip', 'application/zip');
+  it('is refused before sending when WhatsApp does not accept its type', async () => {
+    const attachmentIds = [await uploadFile('photos.zip', 'application/zip')];
+
+    await expect(sendWhatsappReply(workspace, { attachmentIds })).rejects.toMatchObject(
+      buildRefusal('send_refused', { sendError: 'attachment_rejected' }),
+    );
+  });
+
+  it('fails the message when WhatsApp refuses the upload', async () => {
+    const attachmentId = await uploadFile('label.pdf', 'application/pdf');
+    await whatsappSimulator.injectFault(workspace.account, { endpoint: 'media', errorCode: 100 });
 
     const message = await sendWhatsappReply(workspace, { attachmentIds: [attachmentId] });
 

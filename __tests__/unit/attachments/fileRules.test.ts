@@ -35,6 +35,7 @@ describe('cleanFileName', () => {
 it.each([
   ['audio/ogg; codecs=opus', 'audio/ogg'],
   [' Image/JPEG ', 'image/jpeg'],
+  ['image/jpg', 'image/jpeg'],
   ['', 'application/octet-stream'],
   ['text/plain\r\nBcc: a', 'application/octet-stream'],
 ])('normalizes the MIME type %j to %s', (mimeType, expectedType) => {
@@ -57,6 +58,16 @@ describe('findLimitViolation', () => {
       maxBytes,
     });
   });
+
+  it.each(['application/zip', 'text/csv', 'image/gif', 'video/quicktime'])(
+    'refuses %s only on WhatsApp',
+    (mimeType) => {
+      const file = buildAttachment({ mimeType });
+
+      expect(findLimitViolation('whatsapp', [file])).toEqual({ type: 'file_type', file });
+      expect(findLimitViolation('email', [file])).toBeNull();
+    },
+  );
 
   it('limits the sum only for e-mail', () => {
     const files = Array(2).fill(buildAttachment({ sizeBytes: 13 * MEGABYTE }));

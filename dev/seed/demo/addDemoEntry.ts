@@ -7,12 +7,12 @@ import { createCallPreview } from '@/domain/rules/callSummary';
 import { createMessagePreview, type SummaryEntry } from '@/domain/rules/conversationSummary';
 import { createReplySubject } from '@/domain/rules/replySubject';
 import { attachmentStore } from '@/functions/src/attachments/firestoreAttachmentStore';
-import { getNotes } from '../getNotes';
 import { getCallLogs, getMessages } from '@/functions/src/core/collections';
 import { getReceiptReference } from '@/functions/src/routing/receipts';
 import { subMinutes } from 'date-fns/subMinutes';
 import type { WriteBatch } from 'firebase-admin/firestore';
 
+import { getNotes } from '../getNotes';
 import { createDemoFile } from './demoFiles';
 import {
   DEMO_AGENTS,

@@ -1,5 +1,8 @@
 import type { Agent } from '@/domain/models/agent';
+import { PHONE_NUMBERS_PATH } from '@/domain/paths';
 
+import { getChannelSecretReference } from '../channels/channelSecrets';
+import { getMailboxReference } from '../channels/email/polling/mailboxState';
 import { getAgents, getChannels, getWorkspaces } from '../core/collections';
 import { addGuardedUpdate, retryOnConflict } from '../core/documents';
 import { firestore } from '../core/firebaseAdmin';
@@ -7,10 +10,14 @@ import { deleteDeviceTokens } from '../team/clearAgentData';
 import { queryWorkspaceInvites } from '../team/inviteDocuments';
 import { addQueryDeletes, listActiveAgents } from '../team/teamDocuments';
 
-/** After this, no invite, provider event or other agent adds data to the workspace. */
+/** After this, only requests that are already running can add data to the workspace. */
 async function revokeWorkspaceAccess({ id: adminId, workspaceId }: Agent): Promise<void> {
   const team = await listActiveAgents(workspaceId);
-  const batch = firestore.batch();
+  const batch = firestore
+    .batch()
+    .delete(getChannelSecretReference(workspaceId, 'whatsapp'))
+    .delete(getChannelSecretReference(workspaceId, 'email'))
+    .delete(getMailboxReference(workspaceId));
   for (const agent of team.filter(({ data }) => data.id !== adminId)) {
     addGuardedUpdate(batch, agent, { active: false });
   }
@@ -19,7 +26,7 @@ async function revokeWorkspaceAccess({ id: adminId, workspaceId }: Agent): Promi
     addQueryDeletes(batch, getChannels(workspaceId)),
     addQueryDeletes(
       batch,
-      firestore.collection('phoneNumbers').where('workspaceId', '==', workspaceId),
+      firestore.collection(PHONE_NUMBERS_PATH).where('workspaceId', '==', workspaceId),
     ),
     ...team.map(({ data }) => deleteDeviceTokens(data.id)),
   ]);
@@ -33,8 +40,12 @@ async function revokeWorkspaceAccess({ id: adminId, workspaceId }: Agent): Promi
 export async function deleteWorkspace(lastAdmin: Agent): Promise<void> {
   await retryOnConflict(() => revokeWorkspaceAccess(lastAdmin));
   const workspaceReference = getWorkspaces().doc(lastAdmin.workspaceId);
-  for (const collection of await workspaceReference.listCollections()) {
-    await firestore.recursiveDelete(collection);
+  let collections = await workspaceReference.listCollections();
+  while (collections.length > 0) {
+    for (const collection of collections) {
+      await firestore.recursiveDelete(collection);
+    }
+    collections = await workspaceReference.listCollections();
   }
   await firestore.batch().delete(workspaceReference).delete(getAgents().doc(lastAdmin.id)).commit();
 }

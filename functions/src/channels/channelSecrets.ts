@@ -9,6 +9,7 @@ import { findDocument, getCollection } from '../core/documents';
 import { CHANNEL_SECRET_KEY } from '../core/parameters';
 
 const ALGORITHM = 'aes-256-gcm';
+const KEY_BYTES = 32;
 const IV_BYTES = 12;
 
 const encryptedSecretSchema = z.object({
@@ -26,7 +27,13 @@ export function getChannelSecretReference(
 }
 
 function getEncryptionKey(): Buffer {
-  return Buffer.from(CHANNEL_SECRET_KEY.value(), 'base64');
+  const key = Buffer.from(CHANNEL_SECRET_KEY.value(), 'base64');
+  if (key.length !== KEY_BYTES) {
+    throw new Error(
+      `Secret CHANNEL_SECRET_KEY decodes to ${key.length} bytes, expected ${KEY_BYTES}. Create it with "openssl rand -base64 ${KEY_BYTES}".`,
+    );
+  }
+  return key;
 }
 
 /** The document path is authenticated data, so a ciphertext copied elsewhere does not decrypt. */

@@ -1,17 +1,14 @@
 import { logCallContract, type LogCallRequest } from '@/domain/callables/calls';
-import { AppError } from '@/domain/errors';
 import { buildCallLog } from '@/domain/models/callLog';
 import { listCallableNumbers, orderCallParties } from '@/domain/rules/callParties';
 import { getCallSummaryChanges } from '@/domain/rules/callSummary';
 import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
 
-import {
-  findSurvivingDocument,
-  updateConversation,
-} from '../../conversations/conversationDocuments';
+import { requireContact } from '../../contacts/contactDocuments';
+import { updateConversation } from '../../conversations/conversationDocuments';
 import { joinOrStartConversation } from '../../conversations/joinOrStartConversation';
 import { requireMember, type Member } from '../../core/authorization';
-import { getCallLogs, getContacts } from '../../core/collections';
+import { getCallLogs } from '../../core/collections';
 import { defineCallable } from '../../core/defineCallable';
 import { findDocument, requireDocument, retryOnConflict } from '../../core/documents';
 import { firestore } from '../../core/firebaseAdmin';
@@ -21,19 +18,11 @@ import { getReceiptReference, type Receipt } from '../../routing/receipts';
 async function storeCall({ agent, workspace }: Member, request: LogCallRequest): Promise<Receipt> {
   const { direction, durationSec } = request;
   const receiptReference = getReceiptReference(workspace.id, 'phone', `${request.callId} logged`);
-  const [storedReceipt, contact] = await Promise.all([
-    findDocument(receiptReference),
-    findSurvivingDocument(getContacts(workspace.id), request.contactId),
-  ]);
+  const storedReceipt = await findDocument(receiptReference);
   if (storedReceipt !== null) {
     return storedReceipt.data;
   }
-  if (contact?.data.deletedAt !== null) {
-    throw new AppError(
-      'not_found',
-      `Contact ${request.contactId} does not exist in ${workspace.id}`,
-    );
-  }
+  const contact = await requireContact(workspace.id, request.contactId);
 
   const batch = firestore.batch();
   const conversation = await joinOrStartConversation(batch, contact);

@@ -1,5 +1,6 @@
 import type { Channel, ChannelState } from '@/domain/models/channel';
 import { idSchema } from '@/domain/models/common';
+import { PHONE_NUMBERS_PATH } from '@/domain/paths';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
@@ -11,7 +12,7 @@ const assignmentSchema = z.object({ workspaceId: idSchema });
 
 /** Only the operator writes these documents, so no shop can claim another's number. */
 function getAssignmentReference(number: string): DocumentReference<{ workspaceId: string }> {
-  return getCollection('phoneNumbers', assignmentSchema).doc(number);
+  return getCollection(PHONE_NUMBERS_PATH, assignmentSchema).doc(number);
 }
 
 export async function findAssignedWorkspaceId(

@@ -1,5 +1,5 @@
-import type { Conversation } from '@/domain/models/conversation';
 import type { Message } from '@/domain/models/message';
+import { getWindowChanges } from '@/domain/rules/whatsappWindow';
 
 import { findProviderMessage, type ProviderMessage } from './findProviderMessage';
 import { storeMessage } from './storeMessage';
@@ -20,13 +20,8 @@ async function extendWindow({ receipt, message }: ProviderMessage, sentAt: numbe
   if (address === null || conversationId === null) {
     return;
   }
-  await updateConversation(
-    workspaceId,
-    conversationId,
-    ({ lastInboundWhatsappAt }): Partial<Conversation> =>
-      sentAt > (lastInboundWhatsappAt[address] ?? 0)
-        ? { lastInboundWhatsappAt: { ...lastInboundWhatsappAt, [address]: sentAt } }
-        : {},
+  await updateConversation(workspaceId, conversationId, (conversation) =>
+    getWindowChanges(conversation, address, sentAt),
   );
 }
 

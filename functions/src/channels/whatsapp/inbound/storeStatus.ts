@@ -48,12 +48,15 @@ export async function storeStatus(workspaceId: string, event: StatusEvent): Prom
     return;
   }
   const failure = classifyFailure(event);
-  await applyStatusUpdate(workspaceId, attempt.receipt, {
+  const message = await applyStatusUpdate(workspaceId, attempt.receipt, {
     status,
     attemptNumber: attempt.attemptNumber,
     providerMessageId,
     error: failure?.error,
   });
+  if (message.attemptNumber !== attempt.attemptNumber || message.status !== 'failed') {
+    return;
+  }
   if (failure?.outcome === 'failed' && failure.channelError !== undefined) {
     await reportChannelError(workspaceId, 'whatsapp', failure.channelError);
   }

@@ -1,9 +1,8 @@
+import { normalizeMimeType } from '@/domain/rules/fileNames';
 import { z } from 'zod';
 
 import { optionalTextField, textField } from './fields';
 import type { ParsedContent } from './webhookEvents';
-
-const DEFAULT_MIME_TYPE = 'application/octet-stream';
 
 /** MIME types whose subtype is not their file name extension. */
 const EXTENSIONS = new Map([
@@ -29,7 +28,7 @@ export function createMediaSchema(messageType: string): z.ZodType<ParsedContent>
       caption: optionalTextField,
     })
     .transform(({ id, mime_type, filename, caption }) => {
-      const mimeType = mime_type?.split(';')[0]?.trim().toLowerCase() ?? DEFAULT_MIME_TYPE;
+      const mimeType = normalizeMimeType(mime_type ?? '');
       const fileName = filename ?? createFileName(messageType, mimeType);
       return { body: caption ?? '', content: null, media: { mediaId: id, mimeType, fileName } };
     });
