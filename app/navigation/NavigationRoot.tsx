@@ -3,10 +3,12 @@ import { DefaultTheme, NavigationContainer, type InitialState } from '@react-nav
 import { clearInitialURL } from 'expo-linking';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { use, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useColors } from '@/hooks/useColors';
 import { MemberContext } from '@/providers/MemberContext';
 import { setPendingRoutes, usePendingRouteStore } from '@/stores/pendingRouteStore';
+import { useSheetStore } from '@/stores/sheetStore';
 
 import { createLinking } from './linking';
 import type { StackParamList } from './stack';
@@ -35,6 +37,7 @@ export function NavigationRoot({
   homeRouteName = 'Tabs',
   children,
 }: NavigationRootProps): ReactElement {
+  const hasOpenSheet = useSheetStore((state) => state.openCount > 0);
   const { surface } = useColors();
   const [initialState] = useState(() => getPendingState(homeRouteName));
   const isAdmin = use(MemberContext)?.agent.role === 'admin';
@@ -51,7 +54,11 @@ export function NavigationRoot({
       initialState={initialState}
       onReady={handleReady}
     >
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <BottomSheetModalProvider>
+        <View aria-hidden={hasOpenSheet} collapsable={false} className="flex-1">
+          {children}
+        </View>
+      </BottomSheetModalProvider>
     </NavigationContainer>
   );
 }

@@ -14,6 +14,7 @@ import { useConversationActions } from '@/hooks/conversation/useConversationActi
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { formatContactName, formatIdentityAddress, getProfileNameHint } from '@/lib/formatNames';
+import { showToast } from '@/stores/toastStore';
 
 import { AssigneeMenu } from './AssigneeMenu';
 import { StatusMenu } from './StatusMenu';
@@ -32,13 +33,17 @@ function getSubtitle({ contact, conversation }: ConversationDetails): string | n
   return identity ? formatIdentityAddress(identity.address) : contact.company;
 }
 
+interface ConversationHeaderProps {
+  details: ConversationDetails;
+  hasUnseenEntry: boolean;
+  onLeave: () => void;
+}
+
 export function ConversationHeader({
   details,
+  hasUnseenEntry,
   onLeave,
-}: {
-  details: ConversationDetails;
-  onLeave: () => void;
-}): ReactElement {
+}: ConversationHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
@@ -49,6 +54,10 @@ export function ConversationHeader({
   const subtitle = getSubtitle(details);
 
   function changeStatus(status: ConversationStatus): void {
+    if (hasUnseenEntry && status !== 'open') {
+      showToast({ message: t('errors.unseen_entry'), tone: 'warning' });
+      return;
+    }
     if (
       status !== conversation.status &&
       actions.changeStatus(conversation, status) &&

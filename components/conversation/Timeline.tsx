@@ -2,22 +2,17 @@ import MessageCirclePlus from 'lucide-react-native/icons/message-circle-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ConversationDetails } from '@/hooks/conversation/useConversation';
-import { useMarkSeen } from '@/hooks/conversation/useMarkSeen';
-import { useTimeline } from '@/hooks/conversation/useTimeline';
-
-import { TimelineList } from './TimelineList';
+import { TimelineList, type TimelineListProps } from './TimelineList';
 import { TimelineSkeleton } from './TimelineSkeleton';
 import { EmptyState } from '../ui/EmptyState';
 import { LoadError } from '../ui/LoadError';
 
-export function Timeline({ details }: { details: ConversationDetails }): ReactElement | null {
+export function Timeline(props: TimelineListProps): ReactElement | null {
   const { t } = useTranslation();
-  const timeline = useTimeline(details);
-  useMarkSeen(details.conversation, timeline.status === 'ready');
+  const { timeline } = props;
 
   if (timeline.items.length > 0) {
-    return <TimelineList timeline={timeline} contact={details.contact} />;
+    return <TimelineList {...props} />;
   }
   switch (timeline.status) {
     case 'reading':

@@ -5,7 +5,7 @@ import { ActivityIndicator, FlatList, View } from 'react-native';
 
 import type { Contact } from '@/domain/models/contact';
 import type { TimelineState } from '@/hooks/conversation/useTimeline';
-import { useTimelineScroll } from '@/hooks/conversation/useTimelineScroll';
+import type { TimelineScroll } from '@/hooks/conversation/useTimelineScroll';
 import { useColors } from '@/hooks/useColors';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
@@ -34,17 +34,16 @@ function OlderEntriesNotice({ hasOlderItems }: { hasOlderItems: boolean }): Reac
   );
 }
 
-export function TimelineList({
-  timeline,
-  contact,
-}: {
+export interface TimelineListProps {
   timeline: TimelineState;
+  scroll: TimelineScroll;
   contact: Contact;
-}): ReactElement {
+}
+
+export function TimelineList({ timeline, scroll, contact }: TimelineListProps): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
-  const { listRef, shownItems, isScrolledUp, newItemCount, handleScroll, scrollToNewest } =
-    useTimelineScroll(timeline.items);
+  const { listRef, shownItems, isScrolledUp, newItemCount, handleScroll, scrollToNewest } = scroll;
 
   return (
     <View role="log" aria-label={t('conversation.timeline')} className="flex-1">
@@ -66,6 +65,7 @@ export function TimelineList({
         windowSize={7}
         onScroll={handleScroll}
         scrollEventThrottle={16}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />
       {isScrolledUp && (

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
 import { TONES, type Tone } from '@/lib/tokens';
 
@@ -24,11 +25,11 @@ export function Banner({
 }: BannerProps): ReactElement {
   const colors = useColors();
   const { foreground, background } = TONES[tone];
+  useAnnouncement(message);
 
   return (
     <View
       role="alert"
-      aria-live="polite"
       className="flex-row flex-wrap items-center justify-end gap-x-3 rounded-field px-3"
       style={{ backgroundColor: colors[background] }}
     >

@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useColors } from '@/hooks/useColors';
+import { registerOpenSheet } from '@/stores/sheetStore';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -66,6 +67,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
   const isPresented = useRef(false);
 
   useAndroidBackButton(isOpen, onClose);
+  useEffect(() => (isOpen ? registerOpenSheet() : undefined), [isOpen]);
 
   useEffect(() => {
     if (isOpen) {

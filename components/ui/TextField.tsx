@@ -4,6 +4,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import type { IconSource } from './Icon';
 import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
@@ -45,6 +47,7 @@ export function TextField({
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  useAnnouncement(error);
   const focusClassName = isFocused ? 'border-accent bg-surface' : 'border-border bg-canvas';
 
   return (
@@ -82,7 +85,7 @@ export function TextField({
         {trailing}
       </View>
       {error !== undefined && (
-        <Text role="alert" aria-live="polite" variant="caption" color="error" className="px-0.5">
+        <Text role="alert" variant="caption" color="error" className="px-0.5">
           {error}
         </Text>
       )}

@@ -6,7 +6,7 @@ import type { TimelineItem } from './timelineItems';
 /** Within this distance of the newest entry, the list follows new entries. */
 const FOLLOW_DISTANCE = 80;
 
-interface TimelineScroll {
+export interface TimelineScroll {
   listRef: RefObject<FlatList<TimelineItem> | null>;
   /** Newest first, for an inverted list. */
   shownItems: TimelineItem[];

@@ -8,9 +8,11 @@ import {
 } from '@/domain/callables/conversations';
 import { retryMessageContract } from '@/domain/callables/messages';
 import { getWorkspacePath } from '@/domain/paths';
+import { createMessagePreview } from '@/domain/rules/conversationSummary';
 
 import { putMessage } from '../../support/fakes/testConversations';
 import { createTestShop, WORKSPACE_ID } from '../../support/fakes/testShop';
+import { buildTestMessage } from '../../support/records';
 import { openTestConversation } from '../../support/screens/conversation';
 import { pressButton, pressElement } from '../../support/screens/renderApp';
 
@@ -54,6 +56,24 @@ describe('header', () => {
     expect(services.functions.listRequests(changeConversationStatusContract)).toMatchObject([
       { status: 'closed' },
     ]);
+  });
+
+  it('refuses to close while an announced message has not reached the timeline', async () => {
+    const shop = await openTestConversation();
+    const lastEntry = createMessagePreview(buildTestMessage());
+    await act(async () =>
+      shop.patchDocument('conversations/mara_1', {
+        lastEntry,
+        lastUnreadEntryId: lastEntry.id,
+        assigneeId: 'sofia',
+      }),
+    );
+    await screen.findByRole('button', { name: 'Assignee: Sofia' });
+
+    await pressButton('Close conversation');
+
+    expect(screen.getByText(/A new message has just arrived/)).toBeVisible();
+    expect(shop.services.functions.listRequests(changeConversationStatusContract)).toEqual([]);
   });
 
   it('assigns a colleague', async () => {
