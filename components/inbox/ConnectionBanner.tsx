@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsSyncStalled } from '@/hooks/inbox/useIsSyncStalled';
 import { useOutboxStatus } from '@/hooks/inbox/useOutboxStatus';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
@@ -11,7 +12,8 @@ import { Banner } from '../ui/Banner';
 /** Shown while the device is offline, or online with replies that do not get through. */
 export function ConnectionBanner({ className }: { className: string }): ReactElement | null {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const isSyncStalled = useIsSyncStalled();
+  const isOnline = useIsOnline() && !isSyncStalled;
   const { waitingCount, isDelayed } = useOutboxStatus();
 
   if (isOnline && !isDelayed) {

@@ -18,8 +18,8 @@ export function InboxContent(): ReactElement {
   if (pageQuery.isPending) {
     return <ListSkeleton />;
   }
-  const { rows, workspaceContent } = pageQuery.data;
-  if (workspaceContent === 'unknown') {
+  const { rows, missingContactIds, workspaceContent } = pageQuery.data;
+  if (workspaceContent === 'unknown' || (rows.length === 0 && missingContactIds.length > 0)) {
     return syncState.error === null ? (
       <ListSkeleton />
     ) : (

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import type { SyncTaskState } from '@/providers/WorkspaceSyncContext';
 import type { SyncContext } from '@/services/sync/syncContext';
 import { syncWorkspace } from '@/services/sync/syncWorkspace';
+import { reportSyncStatus } from '@/stores/connectivityStore';
 
 import { useMember } from '../session/useMember';
 import { useSyncTask } from '../useSyncTask';
@@ -10,6 +11,10 @@ import { useSyncTask } from '../useSyncTask';
 export function useWorkspaceSync(): SyncTaskState {
   const workspaceId = useMember().workspace.id;
   return useSyncTask(
-    useCallback((context: SyncContext) => syncWorkspace(context, workspaceId), [workspaceId]),
+    useCallback(
+      (context: SyncContext) =>
+        syncWorkspace({ ...context, onSyncStatus: reportSyncStatus }, workspaceId),
+      [workspaceId],
+    ),
   );
 }

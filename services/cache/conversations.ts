@@ -83,15 +83,6 @@ async function removeDeletedContent(
   }
 }
 
-async function moveMergedDrafts(database: Database, conversations: Conversation[]): Promise<void> {
-  for (const { id, mergedIntoId } of conversations) {
-    if (mergedIntoId !== null) {
-      const sql = 'UPDATE OR IGNORE drafts SET conversation_id = ? WHERE conversation_id = ?';
-      await database.runAsync(sql, [mergedIntoId, id]);
-    }
-  }
-}
-
 export async function storeConversations(
   database: Database,
   documents: SyncedDocument<Conversation>[],
@@ -101,7 +92,6 @@ export async function storeConversations(
   const conversations = documents.map((document) => document.data);
   await upsertRows(database, 'conversations', rows);
   await removeDeletedContent(database, conversations);
-  await moveMergedDrafts(database, conversations);
 }
 
 async function reapplyPendingChanges(database: Database, conversationId: string): Promise<void> {

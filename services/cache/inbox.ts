@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
 import type { ChannelType } from '@/domain/models/common';
-import { contactSchema } from '@/domain/models/contact';
-import { conversationSchema, type ConversationStatus } from '@/domain/models/conversation';
+import type { ConversationStatus } from '@/domain/models/conversation';
 import { parseSearchQuery } from '@/domain/rules/search';
 
 import { createSearchCondition, type SqlCondition } from './contacts';
-import { createJsonColumn, selectCount, selectRows, type Database } from './database';
+import { selectCount, selectRows, type Database } from './database';
+import { inboxRowSchema, selectUnsentColumns, type InboxRow } from './inboxRow';
 import { CONTACT_STREAM_KEY, CONVERSATION_STREAM_KEY, readSyncState } from './syncStates';
+import { readUnstartedRows } from './unstartedConversations';
 
 export type Assignment = 'mine' | 'unassigned' | 'all';
 
@@ -20,18 +21,15 @@ export interface InboxFilter {
   searchQuery: string;
 }
 
-const inboxRowSchema = z.object({
-  conversation: createJsonColumn(conversationSchema),
-  contact: createJsonColumn(contactSchema.pick({ name: true, profileName: true })),
-  draftText: z.string().nullable(),
-  outboxText: z.string().nullable(),
-  hasRefusedSend: z.coerce.boolean(),
-});
+export type { InboxRow };
 
-export type InboxRow = z.infer<typeof inboxRowSchema>;
+const joinedRowSchema = inboxRowSchema.extend({ contact: inboxRowSchema.shape.contact.nullable() });
 
 export interface InboxPage {
   rows: InboxRow[];
+  isFull: boolean;
+  /** Contacts that paging has not reached yet. Their conversations have no row until they are cached. */
+  missingContactIds: string[];
   /** `unknown` until the first sync has cached conversations and contacts. */
   workspaceContent: 'unknown' | 'none' | 'some';
 }
@@ -73,6 +71,10 @@ function createRowCondition(filter: InboxFilter, agentId: string): SqlCondition 
   };
 }
 
+function showsUnstartedRows(filter: InboxFilter): boolean {
+  return filter.status === 'open' && filter.channel === null && !isSearching(filter);
+}
+
 async function readWorkspaceContent(database: Database): Promise<InboxPage['workspaceContent']> {
   const conversationState = await readSyncState(database, CONVERSATION_STREAM_KEY);
   const contactState = await readSyncState(database, CONTACT_STREAM_KEY);
@@ -94,24 +96,27 @@ export async function readInboxPage(
 ): Promise<InboxPage> {
   const condition = createRowCondition(filter, agentId);
   const orderClause = ORDER_CLAUSES[isSearching(filter) ? 'newest' : filter.order];
-  const rows = await selectRows(
+  const joinedRows = await selectRows(
     database,
-    inboxRowSchema,
+    joinedRowSchema,
     `SELECT conversations.data AS conversation, contacts.data AS contact,
-       (SELECT coalesce(data ->> '$.template.name', substr(data ->> 'body', 1, 200)) FROM drafts
-        WHERE conversation_id = conversations.id ORDER BY mode = 'reply' DESC) AS draftText,
-       (SELECT substr(data ->> 'body', 1, 200) FROM outbox
-        WHERE conversation_id = conversations.id AND data ->> 'type' = 'message'
-        ORDER BY sequence DESC) AS outboxText,
-       EXISTS (SELECT 1 FROM outbox WHERE conversation_id = conversations.id AND refusal NOT NULL) AS hasRefusedSend
-     FROM conversations JOIN contacts ON contacts.id = contact_id
+       ${selectUnsentColumns('conversations.id')}
+     FROM conversations LEFT JOIN contacts ON contacts.id = contact_id
      WHERE conversations.rowid IN
        (SELECT rowid FROM conversations WHERE ${condition.sql} ORDER BY ${orderClause} LIMIT ?)
      ORDER BY ${orderClause}`,
     [...condition.parameters, rowLimit],
   );
+  const rows = [
+    ...(showsUnstartedRows(filter) ? await readUnstartedRows(database) : []),
+    ...joinedRows.flatMap(({ contact, ...row }) => (contact === null ? [] : { ...row, contact })),
+  ];
   return {
     rows,
+    isFull: joinedRows.length === rowLimit,
+    missingContactIds: joinedRows
+      .filter((row) => row.contact === null)
+      .map((row) => row.conversation.contactId),
     workspaceContent: rows.length > 0 ? 'some' : await readWorkspaceContent(database),
   };
 }

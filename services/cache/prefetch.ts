@@ -11,7 +11,6 @@ const TIMELINE_VERSION = `json_extract(data,
 const prefetchCandidateSchema = z.object({
   conversation: createJsonColumn(conversationSchema),
   timelineVersion: z.string(),
-  hasContact: z.coerce.boolean(),
 });
 
 export type PrefetchCandidate = z.infer<typeof prefetchCandidateSchema>;
@@ -24,8 +23,7 @@ export function readPrefetchCandidates(
   return selectRows(
     database,
     prefetchCandidateSchema,
-    `SELECT data AS conversation, ${TIMELINE_VERSION} AS timelineVersion,
-            EXISTS (SELECT 1 FROM contacts WHERE contacts.id = contact_id) AS hasContact
+    `SELECT data AS conversation, ${TIMELINE_VERSION} AS timelineVersion
      FROM (SELECT * FROM conversations WHERE is_deleted = 0 AND status = 'open'
            ORDER BY last_message_at DESC LIMIT ?)
      WHERE prefetched_version IS NOT timelineVersion`,

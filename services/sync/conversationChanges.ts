@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto';
-import pLimit from 'p-limit';
 
 import {
   assignConversationContract,
@@ -9,6 +8,7 @@ import {
 } from '@/domain/callables/conversations';
 import type { Conversation, ConversationStatus } from '@/domain/models/conversation';
 import { getStatusChanges } from '@/domain/rules/conversationStatus';
+import { createKeyedQueues } from '@/lib/keyedQueues';
 import { logError } from '@/lib/logError';
 
 import { createConversationStream } from './streams';
@@ -30,7 +30,7 @@ export function createConversationChanges(
   functions: FunctionsApi,
 ): ConversationChanges {
   // An undo must not overtake the request that it undoes.
-  const runInOrder = pLimit(1);
+  const getQueue = createKeyedQueues();
 
   async function applyChange(
     { id: conversationId, workspaceId }: Conversation,
@@ -40,7 +40,7 @@ export function createConversationChanges(
     const change = { id: randomUUID(), conversationId, changes };
     await context.cache.write(['conversations'], (database) => addPendingChange(database, change));
     try {
-      await runInOrder(sendRequest, conversationId);
+      await getQueue(conversationId)(sendRequest, conversationId);
       // The response can come before the listener's update, and the row would flip back in between.
       await refreshDocuments(context, createConversationStream(workspaceId), [
         conversationId,

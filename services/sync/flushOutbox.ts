@@ -1,7 +1,6 @@
-import pLimit, { type Limit } from 'p-limit';
-
 import { AppError, type ErrorCode } from '@/domain/errors';
 import { sendErrorSchema, type SendError } from '@/domain/models/message';
+import { createKeyedQueues } from '@/lib/keyedQueues';
 import { getBackoffMs, sleep } from '@/lib/timers';
 
 import { runOnCacheChange } from './runOnCacheChange';
@@ -76,12 +75,11 @@ async function flushConversation(context: OutboxContext, conversationId: string)
  * a conversation, and a slow conversation does not hold up another.
  */
 export function flushOutbox(context: OutboxContext): Promise<void> {
-  const queuesByConversationId = new Map<string, Limit>();
+  const getQueue = createKeyedQueues();
 
   return runOnCacheChange(context, 'outbox', async () => {
     for (const conversationId of await context.cache.read(readWaitingConversationIds)) {
-      const runInOrder = queuesByConversationId.get(conversationId) ?? pLimit(1);
-      queuesByConversationId.set(conversationId, runInOrder);
+      const runInOrder = getQueue(conversationId);
       if (runInOrder.pendingCount === 0) {
         void runInOrder(flushConversation, context, conversationId);
       }

@@ -1,9 +1,9 @@
 import { listTimelineConversationIds } from '@/domain/models/conversation';
 
 import { runOnCacheChange } from './runOnCacheChange';
-import { createContactStream, createTimelineStreams } from './streams';
+import { createTimelineStreams } from './streams';
 import { runWithRetry, type SyncContext } from './syncContext';
-import { refreshDocuments, refreshStream } from './syncStream';
+import { refreshStream } from './syncStream';
 import { markPrefetched, readPrefetchCandidates, type PrefetchCandidate } from '../cache/prefetch';
 
 const PREFETCHED_CONVERSATION_COUNT = 30;
@@ -23,19 +23,10 @@ async function prefetchTimeline(context: SyncContext, candidate: PrefetchCandida
   }
 }
 
-async function prefetchChangedConversations(
-  context: SyncContext,
-  workspaceId: string,
-): Promise<void> {
+async function prefetchChangedConversations(context: SyncContext): Promise<void> {
   const candidates = await context.cache.read((database) =>
     readPrefetchCandidates(database, PREFETCHED_CONVERSATION_COUNT),
   );
-  // In a large workspace, paging reaches the contacts of the newest conversations much later.
-  const missingContactIds = candidates
-    .filter((candidate) => !candidate.hasContact)
-    .map((candidate) => candidate.conversation.contactId);
-  await refreshDocuments(context, createContactStream(workspaceId), missingContactIds);
-
   // One at a time, which leaves the connection and the database free for what the agent opens.
   for (const candidate of candidates) {
     await prefetchTimeline(context, candidate);
@@ -43,10 +34,8 @@ async function prefetchChangedConversations(
 }
 
 /** Keeps the first open conversations readable offline, before anyone opens them. */
-export function prefetchInbox(context: SyncContext, workspaceId: string): Promise<void> {
+export function prefetchInbox(context: SyncContext): Promise<void> {
   return runOnCacheChange(context, 'conversations', () =>
-    runWithRetry(context, 'prefetch inbox', () =>
-      prefetchChangedConversations(context, workspaceId),
-    ),
+    runWithRetry(context, 'prefetch inbox', () => prefetchChangedConversations(context)),
   );
 }

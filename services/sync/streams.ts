@@ -35,7 +35,8 @@ export function createConversationStream(workspaceId: string): SyncStream {
     source: { path: getWorkspacePath(workspaceId, 'conversations') },
     orderField: 'lastMessageAt',
     pageSize: 200,
-    tables: ['conversations'],
+    // Storing a deletion cancels queued sends.
+    tables: ['conversations', 'outbox'],
     storeDocuments: createDocumentWriter(conversationSchema, storeConversations),
   };
 }

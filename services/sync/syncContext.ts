@@ -15,6 +15,8 @@ export interface SyncContext {
   signal: AbortSignal;
   /** Told about each failure before it is retried. */
   onError?: (error: unknown) => void;
+  /** Told, with each batch of a stream's listener, whether the server confirms it as current. */
+  onSyncStatus?: (isUpToDate: boolean) => void;
 }
 
 /** Repeats `task` with backoff until it succeeds or the context aborts. */

@@ -136,7 +136,10 @@ export async function watchStream(context: SyncContext, stream: SyncStream): Pro
     await consumeListener<ChangeBatch>(
       context.signal,
       (observer) => context.documents.watchChanges(stream.source, since, observer),
-      (batch) => storeChanges(context, stream, batch),
+      (batch) => {
+        context.onSyncStatus?.(batch.isUpToDate);
+        return storeChanges(context, stream, batch);
+      },
     );
   });
 }

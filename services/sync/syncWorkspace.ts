@@ -80,6 +80,6 @@ export async function syncWorkspace(context: SyncContext, workspaceId: string): 
       { path: getWorkspacePath(workspaceId, 'templates') },
       CACHED_TEMPLATES,
     ),
-    prefetchInbox(context, workspaceId),
+    prefetchInbox(context),
   ]);
 }

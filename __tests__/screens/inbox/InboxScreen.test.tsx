@@ -4,10 +4,13 @@ import {
   assignConversationContract,
   changeConversationStatusContract,
 } from '@/domain/callables/conversations';
+import { sendMessageContract } from '@/domain/callables/messages';
 import { AppError } from '@/domain/errors';
+import { addOutboxItem } from '@/services/cache/outbox';
 
 import { putConversation, putMessage } from '../../support/fakes/testConversations';
 import { createTestShop } from '../../support/fakes/testShop';
+import { buildOutboxMessage, buildTestContact } from '../../support/records';
 import { setWindowWidth } from '../../support/screens/conversation';
 import { fillField, pressButton, pressElement, renderApp } from '../../support/screens/renderApp';
 
@@ -85,6 +88,33 @@ describe('the list', () => {
     renderApp(shop.services);
 
     expect(await screen.findByText('1 h left')).toBeVisible();
+  });
+
+  it('has a row for a new conversation whose first message was refused', async () => {
+    shop.putDocument('contacts', buildTestContact());
+    shop.services.functions.setHandler(sendMessageContract, () =>
+      Promise.reject(new AppError('send_refused', 'Refused')),
+    );
+    renderApp(shop.services);
+    await screen.findByText(/^No conversations yet/);
+
+    await act(() =>
+      shop.services.cache.write(['outbox'], (database) =>
+        addOutboxItem(database, buildOutboxMessage()),
+      ),
+    );
+
+    expect(await findRow(/^Mara Keller, A reply was not sent/)).toBeVisible();
+  });
+
+  it('fetches the contact of a row that paging has not reached', async () => {
+    const { documents } = shop.services;
+    const listDocuments = documents.list.bind(documents);
+    documents.list = (source) => (source.path.endsWith('/contacts') ? [] : listDocuments(source));
+
+    renderTwoConversations();
+
+    expect(await findRow(/^Mara Keller/)).toBeVisible();
   });
 
   it('shows only own conversations under Mine', async () => {
