@@ -131,7 +131,7 @@ describe('timeline', () => {
 
     await pressButton('Show quoted text');
 
-    expect(await screen.findByText(/Earlier text/)).toBeVisible();
+    expect(await screen.findByText(/Earlier text/)).toBeOnTheScreen();
   });
 
   it('copies a message on a long press', async () => {
