@@ -38,6 +38,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: LIGHT_COLORS.panel,
     },
+    permissions: ['android.permission.BLUETOOTH_CONNECT'],
     // Libraries declare these for features that the app does not use. WRITE_EXTERNAL_STORAGE stays:
     // expo-image-picker needs it for the camera before Android 10.
     blockedPermissions: [

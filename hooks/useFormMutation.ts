@@ -5,17 +5,17 @@ import type { z } from 'zod';
 
 import { playHaptic } from '@/lib/haptics';
 
-interface FormMutationOptions<Values extends FieldValues, Result> {
-  schema: z.ZodType<Values, Values>;
+interface FormMutationOptions<Values extends FieldValues, Result, Output> {
+  schema: z.ZodType<Output, Values>;
   defaultValues: DefaultValues<NoInfer<Values>>;
-  submitValues: (values: Values) => Promise<Result>;
+  submitValues: (values: Output) => Promise<Result>;
   /** Neither callback is called once the form has unmounted. */
   onSuccess?: () => void;
   onError?: (error: Error) => void;
 }
 
-export interface FormMutation<Values extends FieldValues, Result = unknown> {
-  form: UseFormReturn<Values>;
+export interface FormMutation<Values extends FieldValues, Result = unknown, Output = Values> {
+  form: UseFormReturn<Values, unknown, Output>;
   submit: () => void;
   isPending: boolean;
   /** For the form's `ErrorBanner`. No toast is shown. */
@@ -24,16 +24,16 @@ export interface FormMutation<Values extends FieldValues, Result = unknown> {
 }
 
 /** A validated form and the request that it submits. */
-export function useFormMutation<Values extends FieldValues, Result>({
+export function useFormMutation<Values extends FieldValues, Result, Output = Values>({
   schema,
   defaultValues,
   submitValues,
   onSuccess,
   onError,
-}: FormMutationOptions<Values, Result>): FormMutation<Values, Result> {
-  const form = useForm<Values>({ resolver: zodResolver(schema), defaultValues });
+}: FormMutationOptions<Values, Result, Output>): FormMutation<Values, Result, Output> {
+  const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   const { mutate, reset, isPending, error, data } = useMutation({
-    mutationFn: (values: Values) => submitValues(values),
+    mutationFn: (values: Output) => submitValues(values),
     onError: () => playHaptic('error'),
     meta: { hasInlineError: true },
   });

@@ -13,7 +13,7 @@ export function LogCallContactScreen({ navigation }: ScreenProps<'LogCallContact
       <ContactBrowser
         onSelect={(contactId) => navigation.navigate('LogCall', { contactId })}
         onAdd={(searchQuery) =>
-          navigation.navigate('ContactAdd', { searchQuery, nextScreen: 'ContactDetail' })
+          navigation.navigate('ContactAdd', { searchQuery, nextScreen: 'LogCall' })
         }
       />
     </Screen>

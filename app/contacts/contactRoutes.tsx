@@ -10,7 +10,7 @@ import { Stack } from '../navigation/stack';
 export type ContactParamList = {
   ContactDetail: { contactId: string };
   /** `searchQuery` prefills the form. `nextScreen` opens with the saved contact. */
-  ContactAdd: { searchQuery: string; nextScreen: 'ContactDetail' | 'NewConversation' };
+  ContactAdd: { searchQuery: string; nextScreen: 'ContactDetail' | 'NewConversation' | 'LogCall' };
   ContactEdit: { contactId: string };
   ContactMerge: { contactId: string };
   /** With a `contactId`, the choice of channel is open. */

@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import type { Channel } from '@/domain/models/channel';
 import { channelTypeSchema } from '@/domain/models/common';
 import { useChannels } from '@/hooks/workspace/useChannels';
-import { useWorkspaceSyncState } from '@/hooks/workspace/useWorkspaceSyncState';
 
-import { LoadError } from '../ui/LoadError';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Skeleton } from '../ui/Skeleton';
+import { SyncedContent } from '../ui/SyncedContent';
 
 /** Renders `children` once the workspace's channels are cached. */
 export function ChannelsLoader({
@@ -17,18 +16,7 @@ export function ChannelsLoader({
   children: (channels: Channel[]) => ReactElement;
 }): ReactElement {
   const channelsQuery = useChannels();
-  const syncState = useWorkspaceSyncState();
-
-  if (channelsQuery.data) {
-    return children(channelsQuery.data);
-  }
-  if (channelsQuery.isError) {
-    return <LoadError error={channelsQuery.error} onRetry={channelsQuery.refetch} />;
-  }
-  if (syncState.error) {
-    return <LoadError error={syncState.error} onRetry={syncState.restart} />;
-  }
-  return (
+  const skeleton = (
     <ScrollContent>
       <Skeleton>
         <View className="h-28 rounded-card bg-border" />
@@ -37,5 +25,11 @@ export function ChannelsLoader({
         ))}
       </Skeleton>
     </ScrollContent>
+  );
+
+  return (
+    <SyncedContent query={channelsQuery} skeleton={skeleton}>
+      {children}
+    </SyncedContent>
   );
 }

@@ -25,7 +25,7 @@ interface PickResult {
   refusalTexts: string[];
 }
 
-/** Adds picked files to the reply draft. A file that is refused does not cost the others. */
+/** Adds picked files to the reply draft. If one is refused, the others are still added. */
 export function useFilePicker({ draft, recipient, addAttachments }: ComposerState): FilePicker {
   const { t } = useTranslation();
   const { files } = useServices();

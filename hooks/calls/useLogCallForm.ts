@@ -1,11 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { endOfMinute } from 'date-fns/endOfMinute';
 import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -15,7 +13,8 @@ import { parseTypedDuration, parseTypedTime } from '@/domain/rules/callInput';
 import { formatTime } from '@/lib/formatDates';
 import { showToast } from '@/stores/toastStore';
 
-import { useCallable } from '../useCallable';
+import { useFormMutation, type FormMutation } from '../useFormMutation';
+import { useServices } from '../useServices';
 import { useUnsavedChangesGuard } from '../useUnsavedChangesGuard';
 
 export const CALL_DAYS = ['today', 'yesterday'] as const;
@@ -43,24 +42,20 @@ const logCallFormSchema = z
     message: 'call_time_in_future',
   });
 
-interface LogCallForm {
-  form: UseFormReturn<
-    z.input<typeof logCallFormSchema>,
-    unknown,
-    z.output<typeof logCallFormSchema>
-  >;
-  submit: () => void;
-  isPending: boolean;
-  error: Error | null;
-}
+type LogCallForm = FormMutation<
+  z.input<typeof logCallFormSchema>,
+  unknown,
+  z.output<typeof logCallFormSchema>
+>;
 
 export function useLogCallForm(contactId: string): LogCallForm {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [callId] = useState(() => randomUUID());
   const [openedAt] = useState(Date.now);
-  const form: LogCallForm['form'] = useForm({
-    resolver: zodResolver(logCallFormSchema),
+  const { functions } = useServices();
+  const logCallForm: LogCallForm = useFormMutation({
+    schema: logCallFormSchema,
     defaultValues: {
       direction: 'inbound',
       day: 'today',
@@ -68,11 +63,10 @@ export function useLogCallForm(contactId: string): LogCallForm {
       duration: '',
       summary: '',
     },
+    submitValues: (values) => functions.call(logCallContract, { ...values, callId, contactId }),
+    onSuccess: returnToCalls,
   });
-  const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
-  const { mutate, isPending, error } = useCallable(logCallContract, {
-    meta: { hasInlineError: true },
-  });
+  const { allowLeaving } = useUnsavedChangesGuard(logCallForm.form.formState.isDirty);
 
   function returnToCalls(): void {
     showToast({ message: t('calls.logCall.saved') });
@@ -80,13 +74,5 @@ export function useLogCallForm(contactId: string): LogCallForm {
     navigation.navigate('Tabs', { screen: 'Calls' }, { pop: true });
   }
 
-  return {
-    form,
-    submit: () =>
-      void form.handleSubmit((values) =>
-        mutate({ ...values, callId, contactId }, { onSuccess: returnToCalls }),
-      )(),
-    isPending,
-    error,
-  };
+  return logCallForm;
 }

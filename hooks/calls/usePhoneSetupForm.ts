@@ -58,7 +58,11 @@ export function usePhoneSetupForm(channel: Channel | undefined): PhoneSetupForm 
 
   return {
     form,
-    submit: () => void form.handleSubmit(saveNumber)(),
+    submit() {
+      if (!isPending) {
+        void form.handleSubmit(saveNumber)();
+      }
+    },
     allowLeaving,
     isPending,
     error,

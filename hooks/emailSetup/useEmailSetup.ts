@@ -79,7 +79,11 @@ export function useEmailSetup(channel: Channel | undefined): EmailSetup {
     hasStoredPassword,
     areServersExpanded,
     expandServers: () => setAreServersExpanded(true),
-    submit: () => void form.handleSubmit((values) => mutate(values), revealInvalidFields)(),
+    submit() {
+      if (!isPending) {
+        void form.handleSubmit((values) => mutate(values), revealInvalidFields)();
+      }
+    },
     isPending,
     error: isPasswordError(error) ? null : error,
     allowLeaving,

@@ -1,3 +1,4 @@
+import { PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { MediaStream as NativeMediaStream, registerGlobals } from 'react-native-webrtc';
 import { z } from 'zod';
@@ -15,6 +16,9 @@ const RING_DURATION_SEC = 60;
 /** Alternating pauses and vibrations of one second. */
 const VIBRATION_PATTERN_MS = [0, ...Array.from({ length: RING_DURATION_SEC }, () => 1000)];
 
+/** Null restores the default route, such as a headset, which the typings omit. False forces the earpiece. */
+const speakerControl: { setForceSpeakerphoneOn(flag: boolean | null): void } = InCallManager;
+
 const permissionErrorSchema = z.object({ name: z.literal('SecurityError') });
 
 async function requestMicrophone(): Promise<MediaStream> {
@@ -26,9 +30,17 @@ async function requestMicrophone(): Promise<MediaStream> {
   }
 }
 
+/** From Android 12, a Bluetooth headset needs this permission. A call works without it. */
+async function requestHeadsetAccess(): Promise<void> {
+  if (Platform.OS === 'android' && Platform.Version >= 31) {
+    await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT');
+  }
+}
+
 const nativeMedia: CallMedia = {
   async openMicrophone() {
     const stream = await requestMicrophone();
+    await requestHeadsetAccess();
     InCallManager.start({ media: 'audio' });
     callForegroundService
       ?.start(i18n.t('calls.notification.title'), i18n.t('calls.notification.text'))
@@ -56,7 +68,7 @@ const nativeMedia: CallMedia = {
     }
   },
 
-  setSpeakerOn: (isSpeakerOn) => InCallManager.setForceSpeakerphoneOn(isSpeakerOn),
+  setSpeakerOn: (isSpeakerOn) => speakerControl.setForceSpeakerphoneOn(isSpeakerOn || null),
 };
 
 export function createNativeCallPort(): CallPort {
