@@ -1,5 +1,5 @@
-import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { reloadAppAsync } from 'expo';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
 

@@ -7,11 +7,11 @@ import type { Contact } from '@/domain/models/contact';
 import type { Recipient } from '@/domain/models/conversation';
 import type { Message } from '@/domain/models/message';
 import { listRecipients } from '@/domain/rules/recipients';
-import { useComposerControls } from '@/hooks/composer/useComposerControls';
 import { isWhatsappWindowOpen } from '@/domain/rules/whatsappWindow';
+import { useComposerControls } from '@/hooks/composer/useComposerControls';
 import { useConversation } from '@/hooks/conversation/useConversation';
-import { useNow } from '@/hooks/useNow';
 import { useRetryMessage } from '@/hooks/conversation/useRetryMessage';
+import { useNow } from '@/hooks/useNow';
 import { createEmptyDraft } from '@/services/cache/drafts';
 
 import { SendFailure } from './SendFailure';

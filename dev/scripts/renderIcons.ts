@@ -1,9 +1,8 @@
 import path from 'node:path';
 
-import sharp from 'sharp';
-
 import { LOGO_BUBBLE_PATH, LOGO_LINES_PATH } from '@/lib/logoPaths';
 import { LIGHT_COLORS } from '@/lib/tokens';
+import sharp from 'sharp';
 
 import { ROOT_DIRECTORY } from '../backend/addresses';
 import { runScript } from '../backend/processes';

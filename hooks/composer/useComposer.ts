@@ -13,9 +13,9 @@ import {
 } from '@/services/cache/drafts';
 import { getDrafts, useDraftStore } from '@/stores/draftStore';
 
-import { useSaveDraft } from './useSaveDraft';
 import { usePresencePublisher } from './usePresencePublisher';
 import { useReplyRules, type ReplyRules } from './useReplyRules';
+import { useSaveDraft } from './useSaveDraft';
 import { useSendDraft, type OutboxContent } from './useSendDraft';
 import type { ConversationDetails } from '../conversation/useConversation';
 

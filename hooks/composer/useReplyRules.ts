@@ -1,7 +1,7 @@
+import type { ChannelState } from '@/domain/models/channel';
 import type { Recipient } from '@/domain/models/conversation';
 import type { Template } from '@/domain/models/template';
 import { getWhatsappWindowEnd, isWhatsappWindowOpen } from '@/domain/rules/whatsappWindow';
-import type { ChannelState } from '@/domain/models/channel';
 
 import type { ConversationDetails } from '../conversation/useConversation';
 import { useNow } from '../useNow';

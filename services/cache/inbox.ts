@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import type { ChannelType } from '@/domain/models/common';
 import type { ConversationStatus } from '@/domain/models/conversation';
 import { parseSearchQuery } from '@/domain/rules/search';

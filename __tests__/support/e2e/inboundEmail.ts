@@ -1,6 +1,7 @@
+import { expect } from '@playwright/test';
+
 import { runScheduledJob } from '@/dev/backend/scheduledJobs';
 import { deliverMail, type CustomerMail } from '@/dev/simulators/mail/mailSimulatorClient';
-import { expect } from '@playwright/test';
 
 import { listMessages } from '../backend/records';
 import { CUSTOMER_EMAIL } from '../customers';
