@@ -4,6 +4,7 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  VideoExportPreset,
 } from 'expo-image-picker';
 
 import { AppError } from '@/domain/errors';
@@ -30,6 +31,8 @@ async function pickFromLibrary(selectionLimit: number): Promise<PickerAsset[]> {
     orderedSelection: true,
     shouldDownloadFromNetwork: true,
     selectionLimit,
+    // Yields MP4. An iPhone's own format is QuickTime, which WhatsApp refuses.
+    videoExportPreset: VideoExportPreset.H264_1280x720,
   });
   return assets ?? [];
 }
