@@ -2,7 +2,7 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IntroPanel } from '@/components/account/IntroPanel';
+import { IntroPanel } from '@/components/ui/IntroPanel';
 import { CredentialFields } from '@/components/signIn/CredentialFields';
 import { FooterLink } from '@/components/signIn/FooterLink';
 import { Button } from '@/components/ui/Button';

@@ -6,7 +6,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DisplayNameField } from '@/components/account/DisplayNameField';
-import { IntroPanel } from '@/components/account/IntroPanel';
+import { IntroPanel } from '@/components/ui/IntroPanel';
 import { LanguageRow } from '@/components/settings/LanguageRow';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DisplayNameField } from '@/components/account/DisplayNameField';
-import { IntroPanel } from '@/components/account/IntroPanel';
+import { IntroPanel } from '@/components/ui/IntroPanel';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FormTextField } from '@/components/ui/FormTextField';

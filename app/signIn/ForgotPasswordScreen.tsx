@@ -4,7 +4,7 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IntroPanel } from '@/components/account/IntroPanel';
+import { IntroPanel } from '@/components/ui/IntroPanel';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';

@@ -2,11 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useRecentCalls } from '@/hooks/calls/useRecentCalls';
 import { useStartCall } from '@/hooks/calls/useStartCall';
 import { useOpenConversation } from '@/hooks/conversation/useOpenConversation';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useNow } from '@/hooks/useNow';
 import type { CallFilter } from '@/services/cache/calls';
 
@@ -16,15 +17,12 @@ import { EmptyState } from '../ui/EmptyState';
 import { ListSkeleton } from '../ui/ListSkeleton';
 import { LoadError } from '../ui/LoadError';
 
-const CALL_BACK_LABEL_MIN_WIDTH = 375;
-
 /** Otherwise a new call would be inserted above the visible rows. */
 const SCROLL_ANCHORING = { disabled: true };
 
 export function CallList({ filter }: { filter: CallFilter }): ReactElement {
   const { t } = useTranslation();
-  const hasCallBackLabel =
-    useWindowDimensions().width >= CALL_BACK_LABEL_MIN_WIDTH && filter === 'missed';
+  const hasCallBackLabel = !useIsNarrow() && filter === 'missed';
   const now = useNow();
   const openConversation = useOpenConversation();
   const startCall = useStartCall();

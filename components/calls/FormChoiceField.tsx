@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
@@ -31,7 +32,7 @@ export function FormChoiceField<Values extends FieldValues, Output>({
           <Chip
             key={option.value}
             role="radio"
-            tone="solid"
+            icon={option.value === field.value ? Check : undefined}
             label={option.label}
             isSelected={option.value === field.value}
             onPress={() => field.onChange(option.value)}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { directionSchema } from '@/domain/models/common';
 import type { Contact } from '@/domain/models/contact';
 import { CALL_DAYS, useLogCallForm } from '@/hooks/calls/useLogCallForm';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { FormChoiceField } from './FormChoiceField';
@@ -17,6 +18,8 @@ import { ScrollContent } from '../ui/ScrollContent';
 
 export function LogCallForm({ contact }: { contact: Contact }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const columnClassName = isNarrow ? 'w-full' : 'flex-1';
   const isOnline = useIsOnline();
   const { form, submit, isPending, error } = useLogCallForm(contact.id);
 
@@ -38,8 +41,8 @@ export function LogCallForm({ contact }: { contact: Contact }): ReactElement {
         label={t('calls.logCall.dayLabel')}
         options={CALL_DAYS.map((value) => ({ value, label: t(`common.${value}`) }))}
       />
-      <View className="flex-row gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap gap-x-3 gap-y-4">
+        <View className={columnClassName}>
           <FormTextField
             control={form.control}
             name="time"
@@ -49,7 +52,7 @@ export function LogCallForm({ contact }: { contact: Contact }): ReactElement {
             onSubmitEditing={() => form.setFocus('duration')}
           />
         </View>
-        <View className="flex-1">
+        <View className={columnClassName}>
           <FormTextField
             control={form.control}
             name="duration"

@@ -15,6 +15,7 @@ import { DisconnectChannelButton } from '../channels/DisconnectChannelButton';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ErrorBanner } from '../ui/ErrorBanner';
+import { IntroPanel } from '../ui/IntroPanel';
 import { OfflineNotice } from '../ui/OfflineNotice';
 import { ScrollContent } from '../ui/ScrollContent';
 
@@ -36,7 +37,11 @@ export function EmailSetupForm({ channel }: { channel: Channel | undefined }): R
         <Banner tone="error" message={t(`channels.error.${channel.lastError}`)} />
       )}
       {!hasStoredPassword && (
-        <Banner tone="email" icon="email" message={t('channels.emailSetup.intro')} />
+        <IntroPanel
+          icon="email"
+          title={t('channels.emailSetup.heading')}
+          message={t('channels.emailSetup.intro')}
+        />
       )}
       <MailboxStep form={form} onAddressEntered={suggestProvider} />
       <ProviderStep selectedProvider={provider} onSelect={selectProvider} />

@@ -10,7 +10,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { InviteList } from './InviteList';
 import { MemberRow } from './MemberRow';
-import { IntroPanel } from '../account/IntroPanel';
+import { IntroPanel } from '../ui/IntroPanel';
 import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { OfflineNotice } from '../ui/OfflineNotice';

@@ -8,7 +8,10 @@ export function ListSkeleton({ rowCount = 7 }: { rowCount?: number }): ReactElem
   return (
     <Skeleton>
       {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} className="min-h-row flex-row items-center gap-3.5 px-4">
+        <View
+          key={index}
+          className="min-h-row w-full max-w-readable flex-row items-center gap-3.5 self-center px-4"
+        >
           <View className="size-[46px] rounded-full bg-border" />
           <View className="flex-1 gap-2.5">
             <View

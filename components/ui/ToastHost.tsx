@@ -16,8 +16,8 @@ import { Text } from './Text';
 
 const CONFIRMATION_DURATION_MS = 2500;
 const READING_DURATION_MS = 6000;
-/** A toast stays below the header, so that the back button remains within reach. */
-const HEADER_HEIGHT = 64;
+/** Clears the conversation's header. At the bottom, a toast would hide the newest message. */
+const TOP_OFFSET = 116;
 
 const TONE_CLASS_NAMES = {
   accent: 'border-accent bg-accent-tint',
@@ -56,7 +56,7 @@ export function ToastHost(): ReactElement | null {
   return (
     <View
       className="absolute w-full max-w-readable self-center px-4"
-      style={{ top: top + HEADER_HEIGHT }}
+      style={{ top: top + TOP_OFFSET }}
     >
       <Animated.View key={message} entering={FadeInUp.duration(180)}>
         <View

@@ -16,7 +16,7 @@
           >Shop
           <select id="shop">
             <option value="demo">Nordlicht Shoes</option>
-            <option value="spare">The workspace with the spare accounts</option>
+            <option value="spare">Spare accounts</option>
           </select></label
         >
         <label>Name <input name="name" value="Robin Sommer" /></label>

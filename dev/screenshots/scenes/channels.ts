@@ -54,6 +54,7 @@ export const CHANNEL_SEQUENCES: SceneSequence[] = [
       defineScene('email', (app) => app.press('common.back', 'channels.connect.email')),
       defineScene('email-provider', async (app) => {
         await app.fill('channels.emailSetup.address', 'nordlicht@gmail.com');
+        await app.page.keyboard.press('Tab');
         await app.scrollToText('channels.emailSetup.connect');
       }),
       defineScene('email-servers', async (app) => {

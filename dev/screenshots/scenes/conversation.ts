@@ -1,3 +1,5 @@
+import { buildContactIdentity } from '@/domain/models/contact';
+
 import { createDemoConversation } from '../../seed/demo/createDemoConversation';
 import { buildDemoMessage, DAY, type DemoConversation } from '../../seed/demo/demoScript';
 import { defineScene, type SceneSequence } from '../scene';
@@ -37,6 +39,20 @@ const RARE_ENTRY_CONVERSATION: DemoConversation = {
   ],
 };
 
+const LONG_EMAIL_CONVERSATION: DemoConversation = {
+  contact: {
+    name: 'Greta Lorenz',
+    identities: [
+      buildContactIdentity({ channel: 'email', address: 'greta@example.test', verified: true }),
+      buildContactIdentity({ channel: 'phone', address: '+4915100000097', verified: true }),
+      buildContactIdentity({ channel: 'phone', address: '+49300000097', verified: true }),
+    ],
+  },
+  email: 'greta@example.test',
+  subject: 'Order list',
+  entries: [buildDemoMessage('email', 8, null, 'One pair of olive boots in size 39. '.repeat(200))],
+};
+
 export const CONVERSATION_SEQUENCES: SceneSequence[] = [
   {
     name: 'conversation',
@@ -51,7 +67,10 @@ export const CONVERSATION_SEQUENCES: SceneSequence[] = [
         app.press('common.close', 'conversation.assigneeLabel'),
       ),
       defineScene('assigned', (app) => app.press(/Sofia Marino/)),
-      defineScene('email', (app) => app.switchConversation('Hanna')),
+      defineScene('email', async (app) => {
+        await app.getText('conversation.assignedTo').waitFor({ state: 'hidden' });
+        await app.switchConversation('Hanna');
+      }),
       defineScene('reaction', (app) => app.switchConversation('Luca')),
       defineScene('location', (app) => app.switchConversation('Jürgen')),
       defineScene('call-only', (app) => app.switchConversation('Aylin')),
@@ -59,7 +78,16 @@ export const CONVERSATION_SEQUENCES: SceneSequence[] = [
         await createDemoConversation(app.shop, RARE_ENTRY_CONVERSATION);
         await app.switchConversation('Robin');
       }),
-      defineScene('long-name', (app) => app.switchConversation('Maximiliane')),
+      defineScene('long-email', async (app) => {
+        await createDemoConversation(app.shop, LONG_EMAIL_CONVERSATION);
+        await app.switchConversation('Greta');
+      }),
+      defineScene('full-text-sheet', (app) => app.press('conversation.showAll')),
+      defineScene('number-sheet', (app) => app.press('common.close', 'calls.startCall')),
+      defineScene('long-name', async (app) => {
+        await app.press('common.close');
+        await app.switchConversation('Maximiliane');
+      }),
       defineScene('closed', (app) => app.press('conversation.close')),
     ],
   },

@@ -90,7 +90,7 @@ export const STATE_SEQUENCES: SceneSequence[] = [
   },
   {
     name: 'crash',
-    expectedWarning: /wasm|ERR_FAILED/i,
+    expectedWarning: /wasm|ArrayBuffer instantiation|ERR_FAILED/i,
     scenes: [
       defineScene('screen', async (app) => {
         await app.page.context().route('**/*.wasm', (route) => route.abort());

@@ -17,6 +17,10 @@ export const TEMPLATE_SEQUENCES: SceneSequence[] = [
         await app.fill('templates.body', 'Hi {{first_name}}, your voucher is ready.');
         await app.scrollToText('templates.saveActions.submit.label');
       }),
+      defineScene('language-sheet', (app) => app.press('templates.review.language')),
+      defineScene('category-sheet', (app) =>
+        app.press('common.close', 'templates.review.category'),
+      ),
     ],
   },
 ];

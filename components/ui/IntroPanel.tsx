@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 
-import type { IconSource } from '../ui/Icon';
-import { IconTile } from '../ui/IconTile';
-import { SagePanel } from '../ui/SagePanel';
-import { Text } from '../ui/Text';
+import type { IconSource } from './Icon';
+import { IconTile } from './IconTile';
+import { SagePanel } from './SagePanel';
+import { Text } from './Text';
 
 interface IntroPanelProps {
   icon: IconSource;
