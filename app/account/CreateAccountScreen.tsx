@@ -2,11 +2,11 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IntroPanel } from '@/components/ui/IntroPanel';
 import { CredentialFields } from '@/components/signIn/CredentialFields';
 import { FooterLink } from '@/components/signIn/FooterLink';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { IntroPanel } from '@/components/ui/IntroPanel';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { MIN_PASSWORD_LENGTH } from '@/domain/callables/accounts';

@@ -6,11 +6,11 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DisplayNameField } from '@/components/account/DisplayNameField';
-import { IntroPanel } from '@/components/ui/IntroPanel';
 import { LanguageRow } from '@/components/settings/LanguageRow';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { IntroPanel } from '@/components/ui/IntroPanel';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DisplayNameField } from '@/components/account/DisplayNameField';
-import { IntroPanel } from '@/components/ui/IntroPanel';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { IntroPanel } from '@/components/ui/IntroPanel';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useAcceptInvite } from '@/hooks/account/useAcceptInvite';

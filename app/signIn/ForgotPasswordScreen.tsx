@@ -4,11 +4,11 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IntroPanel } from '@/components/ui/IntroPanel';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { IntroPanel } from '@/components/ui/IntroPanel';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { EMAIL_INPUT_PROPS } from '@/components/ui/TextField';

@@ -10,8 +10,8 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { InviteList } from './InviteList';
 import { MemberRow } from './MemberRow';
-import { IntroPanel } from '../ui/IntroPanel';
 import { Button } from '../ui/Button';
+import { IntroPanel } from '../ui/IntroPanel';
 import { ListGroup } from '../ui/ListGroup';
 import { OfflineNotice } from '../ui/OfflineNotice';
 import { ScrollContent } from '../ui/ScrollContent';
