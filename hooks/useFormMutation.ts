@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
+import { createFormResolver } from '@/lib/createFormResolver';
 import { playHaptic } from '@/lib/haptics';
 
 interface FormMutationOptions<Values extends FieldValues, Result, Output> {
@@ -31,7 +31,10 @@ export function useFormMutation<Values extends FieldValues, Result, Output = Val
   onSuccess,
   onError,
 }: FormMutationOptions<Values, Result, Output>): FormMutation<Values, Result, Output> {
-  const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<Values, unknown, Output>({
+    resolver: createFormResolver(schema),
+    defaultValues,
+  });
   const { mutate, reset, isPending, error, data } = useMutation({
     mutationFn: (values: Output) => submitValues(values),
     onError: () => playHaptic('error'),

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useForm, type UseFormReturn } from 'react-hook-form';
@@ -9,6 +8,7 @@ import { callSummaryField } from '@/domain/callables/calls';
 import { AppError } from '@/domain/errors';
 import type { CallLog } from '@/domain/models/callLog';
 import { getEntriesPath } from '@/domain/paths';
+import { createFormResolver } from '@/lib/createFormResolver';
 import { readCallLog } from '@/services/cache/calls';
 import { showToast } from '@/stores/toastStore';
 
@@ -41,7 +41,7 @@ export function useCallSummaryForm(callId: string): CallSummaryForm {
     read: (database) => readCallLog(database, callId),
   });
   const form = useForm({
-    resolver: zodResolver(summaryFormSchema),
+    resolver: createFormResolver(summaryFormSchema),
     values: { summary: callLog?.summary ?? '' },
   });
   const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -7,6 +6,7 @@ import { z } from 'zod';
 import { connectPhoneContract } from '@/domain/callables/calls';
 import type { Channel } from '@/domain/models/channel';
 import { formatAddress, parseTypedPhone } from '@/domain/rules/addresses';
+import { createFormResolver } from '@/lib/createFormResolver';
 import { playHaptic } from '@/lib/haptics';
 import { requestConfirmation } from '@/stores/confirmationStore';
 
@@ -30,7 +30,7 @@ export function usePhoneSetupForm(channel: Channel | undefined): PhoneSetupForm 
     .transform((text) => parseTypedPhone(text, defaultCountry))
     .pipe(z.string('invalid_phone'));
   const form = useForm({
-    resolver: zodResolver(z.object({ number: numberField })),
+    resolver: createFormResolver(z.object({ number: numberField })),
     defaultValues: { number: formatAddress(channel?.address ?? '') },
   });
   const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);

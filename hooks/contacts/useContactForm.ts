@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
@@ -19,6 +18,7 @@ import {
   parseIdentityRow,
   type ContactFormValues,
 } from '@/lib/contactForm';
+import { createFormResolver } from '@/lib/createFormResolver';
 import { playHaptic } from '@/lib/haptics';
 import { getErrorText } from '@/lib/i18n';
 
@@ -70,7 +70,7 @@ export function useContactForm(options: ContactFormOptions): ContactForm {
   const [duplicate, setDuplicate] = useState<ContactForm['duplicate']>(null);
   const [isMergeOpen, setIsMergeOpen] = useState(false);
   const form = useForm({
-    resolver: zodResolver(createContactFormSchema(defaultCountry)),
+    resolver: createFormResolver(createContactFormSchema(defaultCountry)),
     defaultValues,
   });
   const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);

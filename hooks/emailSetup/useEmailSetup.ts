@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, type FieldErrors } from 'react-hook-form';
@@ -7,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { connectEmailChannelContract } from '@/domain/callables/channels';
 import { getErrorCode } from '@/domain/errors';
 import type { Channel } from '@/domain/models/channel';
+import { createFormResolver } from '@/lib/createFormResolver';
 import { playHaptic } from '@/lib/haptics';
 import { getErrorText } from '@/lib/i18n';
 import { showToast } from '@/stores/toastStore';
@@ -45,7 +45,7 @@ export function useEmailSetup(channel: Channel | undefined): EmailSetup {
   const [areServersExpanded, setAreServersExpanded] = useState(false);
   const hasStoredPassword = channel !== undefined && channel.state !== 'not_connected';
   const form = useForm({
-    resolver: zodResolver(getEmailSetupSchema(hasStoredPassword), undefined, { raw: true }),
+    resolver: createFormResolver(getEmailSetupSchema(hasStoredPassword), undefined, { raw: true }),
     defaultValues: getDefaultValues(channel, workspace.name),
   });
   const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
