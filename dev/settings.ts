@@ -34,3 +34,6 @@ export const BACKEND_PORT_NAMES = PORT_NAMES.filter((name) => name !== 'app');
 export function derivePort(appPort: number, name: PortName): number {
   return appPort + PORT_NAMES.indexOf(name);
 }
+
+/** A simulated call with this customer ends as if the microphone permission were denied. */
+export const MICROPHONE_DENIED_NUMBER = '+4915100000403';

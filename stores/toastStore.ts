@@ -23,3 +23,7 @@ export function showErrorToast(error: unknown): void {
 export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
+
+export function hideActionToast(): void {
+  useToastStore.setState(({ toast }) => ({ toast: toast?.action ? null : toast }));
+}

@@ -6,6 +6,7 @@ import type { CallEndReason, CallPort, CallRegistration } from '@/services/devic
 import { renewCredential } from '@/services/device/calls/renewCredential';
 import { randomUUID } from 'expo-crypto';
 
+import { MICROPHONE_DENIED_NUMBER } from '../settings';
 import { PhoneClient } from '../simulators/phone/PhoneClient';
 import type { SimulatedCall } from '../simulators/phone/simulatedCall';
 
@@ -13,6 +14,7 @@ const RECONNECT_DELAY_MS = 3000;
 
 interface CurrentCall {
   callId: string;
+  customerNumber: string | null;
   /** The state that was last reported to the app. */
   state: SimulatedCall['state'] | null;
   /** Settles when the simulator has taken this device's dial or answer. Null while an incoming call rings. */
@@ -38,6 +40,10 @@ export function createFakeCallPort(phoneSimulatorUrl: string): CallPort {
     call: CurrentCall,
     send: (credential: SipCredential) => Promise<unknown>,
   ): void {
+    if (call.customerNumber === MICROPHONE_DENIED_NUMBER) {
+      endCall(call.callId, 'microphone_denied');
+      return;
+    }
     call.command = registration?.fetchCredential().then(send) ?? null;
     call.command?.catch(() => endCall(call.callId, 'failed'));
   }
@@ -52,7 +58,7 @@ export function createFakeCallPort(phoneSimulatorUrl: string): CallPort {
     const isOffered =
       state === 'ringing' && direction === 'inbound' && !finishedCallIds.has(callId);
     if (currentCall === null && isOffered) {
-      currentCall = { callId, state, command: null };
+      currentCall = { callId, customerNumber, state, command: null };
       registration?.onEvent({ type: 'incoming', number: customerNumber });
     }
     if (currentCall?.callId !== callId || currentCall.state === state) {
@@ -103,7 +109,7 @@ export function createFakeCallPort(phoneSimulatorUrl: string): CallPort {
     },
     dial(number) {
       const callId = randomUUID();
-      currentCall = { callId, state: null, command: null };
+      currentCall = { callId, customerNumber: number, state: null, command: null };
       sendCommand(currentCall, (credential) => client.dialAsAgent(callId, credential, number));
     },
     answer() {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import { selectConversation, type ConversationTarget } from '@/stores/inboxStore';
+import { hideActionToast } from '@/stores/toastStore';
 
 import { useIsTablet } from '../useIsTablet';
 
@@ -12,6 +13,8 @@ export function useOpenConversation(): (target: ConversationTarget) => void {
 
   return useCallback(
     (target) => {
+      // An Undo for the previous conversation would read as one for this.
+      hideActionToast();
       if (isTablet) {
         selectConversation(target);
         navigation.navigate('Tabs', { screen: 'Inbox' }, { pop: true });

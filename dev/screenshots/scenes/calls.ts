@@ -1,3 +1,4 @@
+import { MICROPHONE_DENIED_NUMBER } from '../../settings';
 import { phoneSimulator } from '../../simulators/phone/phoneSimulator';
 import { defineScene, OFFLINE_WARNING, type SceneSequence } from '../scene';
 import { openDemoShop } from '../workspaces';
@@ -50,6 +51,20 @@ export const CALL_SEQUENCES: SceneSequence[] = [
       defineScene('busy', async (app) => {
         await rejectCallsAsBusy(app.shop.number);
         await app.waitForText('calls.failure.busy.title');
+      }),
+    ],
+  },
+  {
+    name: 'microphone',
+    scenes: [
+      defineScene('denied', async (app) => {
+        await openDemoShop(app, 'sofia');
+        await phoneSimulator.callShop({
+          shopNumber: app.shop.number,
+          customerNumber: MICROPHONE_DENIED_NUMBER,
+        });
+        await app.press('calls.answer');
+        await app.waitForText('calls.failure.microphone_denied.message');
       }),
     ],
   },

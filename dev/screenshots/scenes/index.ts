@@ -6,6 +6,7 @@ import { COMPOSER_SEQUENCES } from './composer';
 import { CONTACT_SEQUENCES } from './contacts';
 import { CONVERSATION_SEQUENCES } from './conversation';
 import { INBOX_SEQUENCES } from './inbox';
+import { LIVE_CHANGE_SEQUENCES } from './liveChanges';
 import { SETTINGS_SEQUENCES } from './settings';
 import { STATE_SEQUENCES } from './states';
 import { TEAM_SEQUENCES } from './team';
@@ -16,6 +17,7 @@ export const SEQUENCES = [
   ...INBOX_SEQUENCES,
   ...CONVERSATION_SEQUENCES,
   ...COMPOSER_SEQUENCES,
+  ...LIVE_CHANGE_SEQUENCES,
   ...ATTACHMENT_SEQUENCES,
   ...CONTACT_SEQUENCES,
   ...CALL_SEQUENCES,
