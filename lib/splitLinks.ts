@@ -1,9 +1,13 @@
-import { tokenize } from 'linkifyjs';
+/** A web address does not end in the punctuation of the sentence around it. */
+const WEB_PATTERN = /(?:https?:\/\/|www\.)[^\s<>"]{0,2000}[^\s<>".,;:!?')\]]/;
+const EMAIL_PATTERN = /(?:mailto:)?[\w.+-]{1,64}@[\w.-]{1,250}\.[a-z]{2,}/;
+const PHONE_PATTERN = /tel:\+?[\d-]{2,20}\d/;
 
-const ALLOWED_SCHEME_PATTERN = /^(https?|mailto):/i;
-
-// linkifyjs finds no phone links. The group makes `split` return them at the odd indexes.
-const PHONE_LINK_PATTERN = /\b(tel:\+?[\d-]*\d)/;
+// The group makes `split` return the links, at the odd indexes.
+const LINK_PATTERN = new RegExp(
+  `\\b(${WEB_PATTERN.source}|${EMAIL_PATTERN.source}|${PHONE_PATTERN.source})`,
+  'i',
+);
 
 export interface TextSegment {
   text: string;
@@ -11,26 +15,15 @@ export interface TextSegment {
   url: string | null;
 }
 
-function splitWebAndEmailLinks(text: string): TextSegment[] {
-  const segments: TextSegment[] = [];
-  for (const token of tokenize(text)) {
-    const url = token.isLink ? token.toHref('https') : '';
-    const previousSegment = segments.at(-1);
-    if (ALLOWED_SCHEME_PATTERN.test(url)) {
-      segments.push({ text: token.toString(), url });
-    } else if (previousSegment?.url === null) {
-      previousSegment.text += token.toString();
-    } else {
-      segments.push({ text: token.toString(), url: null });
-    }
+function addMissingScheme(link: string): string {
+  if (/^(https?|mailto|tel):/i.test(link)) {
+    return link;
   }
-  return segments;
+  return /^www\./i.test(link) ? `https://${link}` : `mailto:${link}`;
 }
 
 export function splitLinks(text: string): TextSegment[] {
   return text
-    .split(PHONE_LINK_PATTERN)
-    .flatMap((part, index) =>
-      index % 2 === 1 ? { text: part, url: part } : splitWebAndEmailLinks(part),
-    );
+    .split(LINK_PATTERN)
+    .map((part, index) => ({ text: part, url: index % 2 === 1 ? addMissingScheme(part) : null }));
 }

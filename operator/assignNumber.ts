@@ -14,7 +14,7 @@ runCommand({
   optionsSchema: z.object({
     number: z
       .string(NUMBER_MESSAGE)
-      .includes('+', NUMBER_MESSAGE)
+      .includes('+', { error: NUMBER_MESSAGE })
       // The country has no effect on an international number.
       .transform((text) => parseTypedPhone(text, 'DE'))
       .pipe(z.string(NUMBER_MESSAGE)),

@@ -14,7 +14,11 @@ const serverSchema = requestSchema.shape.imap.extend({ port: portField });
 const formSchema = requestSchema.extend({ imap: serverSchema, smtp: serverSchema });
 
 export type EmailSetupValues = z.input<typeof formSchema>;
-export type EmailForm = UseFormReturn<EmailSetupValues>;
+export type EmailForm = UseFormReturn<
+  EmailSetupValues,
+  unknown,
+  z.output<ReturnType<typeof getEmailSetupSchema>>
+>;
 
 export function getEmailSetupSchema(hasStoredPassword: boolean): typeof formSchema {
   return hasStoredPassword

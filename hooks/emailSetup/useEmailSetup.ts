@@ -45,7 +45,7 @@ export function useEmailSetup(channel: Channel | undefined): EmailSetup {
   const [areServersExpanded, setAreServersExpanded] = useState(false);
   const hasStoredPassword = channel !== undefined && channel.state !== 'not_connected';
   const form = useForm({
-    resolver: createFormResolver(getEmailSetupSchema(hasStoredPassword), undefined, { raw: true }),
+    resolver: createFormResolver(getEmailSetupSchema(hasStoredPassword)),
     defaultValues: getDefaultValues(channel, workspace.name),
   });
   const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
