@@ -3,12 +3,12 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { initializeApp } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
 import { createElement } from 'react';
 
 import { App } from '@/app/App';
 import { MissingSettingsScreen } from '@/app/MissingSettingsScreen';
 import { parseSettings, type Settings } from '@/lib/settings';
+import { createFirestore } from '@/services/api/createFirestore';
 import { createCoreServices } from '@/services/createCoreServices';
 import { createNativeCallPort } from '@/services/device/calls/createNativeCallPort';
 import { createNativeFilePort } from '@/services/device/files/createNativeFilePort';
@@ -26,7 +26,7 @@ function createServices({ apiKey, projectId, functionsUrl }: Settings): Services
   const firebaseApp = initializeApp({ apiKey, projectId });
   const coreServices = createCoreServices({
     auth: initializeAuth(firebaseApp, { persistence: getReactNativePersistence(AsyncStorage) }),
-    firestore: getFirestore(firebaseApp),
+    firestore: createFirestore(firebaseApp),
     functionsUrl,
     databaseName: 'tresen.db',
   });

@@ -1,4 +1,5 @@
 import { App } from '@/app/App';
+import { createFirestore } from '@/services/api/createFirestore';
 import { createCoreServices } from '@/services/createCoreServices';
 import { createNativeFilePort } from '@/services/device/files/createNativeFilePort';
 import type { Services } from '@/services/Services';
@@ -12,7 +13,7 @@ import {
   getReactNativePersistence,
   initializeAuth,
 } from 'firebase/auth';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { connectFirestoreEmulator } from 'firebase/firestore';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 
@@ -43,7 +44,7 @@ const auth = initializeAuth(firebaseApp, {
 });
 connectAuthEmulator(auth, getServerUrl('auth'), { disableWarnings: true });
 
-const firestore = getFirestore(firebaseApp);
+const firestore = createFirestore(firebaseApp);
 connectFirestoreEmulator(firestore, bundleUrl.hostname, getServerPort('firestore'));
 
 const services: Services = {

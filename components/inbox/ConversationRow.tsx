@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useRowActions, type RowAction } from '@/hooks/inbox/useRowActions';
@@ -10,7 +10,7 @@ import type { ConversationTarget } from '@/stores/inboxStore';
 
 import { ConversationRowContent } from './ConversationRowContent';
 import { formatRowLabel, type RowDescription } from './describeInboxRow';
-import { SwipeActions } from './SwipeActions';
+import { SWIPE_ACTION_WIDTH, SwipeActions } from './SwipeActions';
 
 interface ConversationRowProps {
   row: InboxRow;
@@ -30,6 +30,8 @@ export const ConversationRow = memo(function ConversationRow({
   const actions = useRowActions(conversation);
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwiped = useRef(false);
+  // The buttons cost as much to render as the row, so they wait for its first swipe.
+  const [hasActions, setHasActions] = useState(false);
 
   // The list reuses this component for other conversations.
   useEffect(() => {
@@ -44,6 +46,11 @@ export const ConversationRow = memo(function ConversationRow({
     action.runAction();
   }
 
+  function handleSwipeStart(): void {
+    isSwiped.current = true;
+    setHasActions(true);
+  }
+
   function handlePress(): void {
     if (!isSwiped.current) {
       onOpen({ conversationId: conversation.id, contactId: conversation.contactId });
@@ -54,10 +61,16 @@ export const ConversationRow = memo(function ConversationRow({
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+      onSwipeableOpenStartDrag={handleSwipeStart}
       onSwipeableClose={() => (isSwiped.current = false)}
       // One side only: Swipeable's invisible right layer takes the taps on left actions.
-      renderRightActions={() => <SwipeActions actions={actions} onSelect={selectAction} />}
+      renderRightActions={() =>
+        hasActions ? (
+          <SwipeActions actions={actions} onSelect={selectAction} />
+        ) : (
+          <View style={{ width: actions.length * SWIPE_ACTION_WIDTH }} />
+        )
+      }
     >
       <Pressable
         role="button"

@@ -9,6 +9,8 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+export const SWIPE_ACTION_WIDTH = 86;
+
 interface SwipeActionsProps {
   actions: RowAction[];
   onSelect: (action: RowAction) => void;
@@ -27,8 +29,8 @@ export function SwipeActions({ actions, onSelect }: SwipeActionsProps): ReactEle
             key={action.name}
             tabIndex={-1}
             onPress={() => onSelect(action)}
-            className="w-[86px] items-center justify-center gap-1 px-1"
-            style={{ backgroundColor: colors[background] }}
+            className="items-center justify-center gap-1 px-1"
+            style={{ width: SWIPE_ACTION_WIDTH, backgroundColor: colors[background] }}
           >
             <Icon icon={action.icon} color={foreground} />
             <Text variant="label" color={foreground} numberOfLines={1} maxFontSizeMultiplier={1.15}>
