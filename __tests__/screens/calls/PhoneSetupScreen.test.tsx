@@ -35,7 +35,7 @@ it('refuses an incomplete number', async () => {
   await fillField('Shop phone number', '03');
   await pressButton('Connect number');
 
-  expect(await screen.findByText(/Enter a complete phone number/)).toBeVisible();
+  expect(await screen.findByText(/This number is incomplete/)).toBeVisible();
 });
 
 it('asks before it replaces a connected number', async () => {
