@@ -89,12 +89,23 @@ export async function readContact(database: Database, contactId: string): Promis
   return contact.mergedIntoId === null ? contact : readContact(database, contact.mergedIntoId);
 }
 
-/** `instr` takes "%" and "_" literally. SQLite tests `terms` in their order. */
+/** SQLite refuses a very long pattern, and no stored word is longer than this. */
+const MAX_TERM_LENGTH = 500;
+
+/** GLOB scans faster than `instr`. In brackets, its wildcards are literal. */
+function createSubstringPattern(text: string): string {
+  return `*${text.slice(0, MAX_TERM_LENGTH).replace(/[*?[]/g, '[$&]')}*`;
+}
+
+/** SQLite tests `terms` in their order. */
 function createTermsCondition(terms: string[][]): SqlCondition {
   const termConditions = terms.map(
-    (spellings) => `(${spellings.map(() => 'instr(search_text, ?)').join(' OR ')})`,
+    (spellings) => `(${spellings.map(() => 'search_text GLOB ?').join(' OR ')})`,
   );
-  return { sql: ['true', ...termConditions].join(' AND '), parameters: terms.flat() };
+  return {
+    sql: ['true', ...termConditions].join(' AND '),
+    parameters: terms.flat().map(createSubstringPattern),
+  };
 }
 
 /** A condition on `contacts.search_text`. */

@@ -77,6 +77,9 @@ it.each([
   ['%', ['answered']],
   ["'", ['unassigned']],
   ['_', []],
+  ['*', []],
+  ['?', []],
+  ['[a-z]', []],
 ])('finds %j across all statuses and assignees', async (searchQuery, expectedIds) => {
   expect(await listIds({ assignment: 'mine', searchQuery })).toEqual(expectedIds);
 });
