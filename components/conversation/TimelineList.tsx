@@ -53,14 +53,11 @@ export function TimelineList({ timeline, scroll, contact }: TimelineListProps): 
         data={shownItems}
         keyExtractor={({ entry }) => `${entry.type}:${entry.data.id}`}
         renderItem={({ item }) => (
-          // `onEndReached` needs a scroll event after the oldest row has rendered, which may never come.
-          <View onLayout={item === timeline.items[0] ? timeline.loadOlderItems : undefined}>
-            <TimelineRow
-              item={item}
-              dayLabel={item.isFirstOfDay ? formatDay(item.entry.createdAt, now) : null}
-              contact={contact}
-            />
-          </View>
+          <TimelineRow
+            item={item}
+            dayLabel={item.isFirstOfDay ? formatDay(item.entry.createdAt, now) : null}
+            contact={contact}
+          />
         )}
         ListFooterComponent={<OlderEntriesNotice hasOlderItems={timeline.hasOlderItems} />}
         onEndReached={timeline.loadOlderItems}

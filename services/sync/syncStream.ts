@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { z } from 'zod';
 
 import { consumeListener, parseDocuments, runWithRetry, type SyncContext } from './syncContext';
@@ -43,12 +44,16 @@ function getBackfillCursor(
     : { id: lastDocument.id, orderValue: z.number().parse(lastDocument.data[stream.orderField]) };
 }
 
-/** Caches the next older page, and returns whether the stream has still older documents. */
-export async function backfillPage(context: SyncContext, stream: SyncStream): Promise<boolean> {
-  const state = await context.cache.read((database) => readSyncState(database, stream.key));
-  if (state?.backfillCursor === null) {
-    return false;
-  }
+function readStreamState(context: SyncContext, stream: SyncStream): Promise<SyncState | null> {
+  return context.cache.read((database) => readSyncState(database, stream.key));
+}
+
+/** Caches the page that follows `state`, and returns whether the stream has still older documents. */
+async function cachePage(
+  context: SyncContext,
+  stream: SyncStream,
+  state: SyncState | null,
+): Promise<boolean> {
   const page = await context.documents.fetchPage(stream.source, {
     orderField: stream.orderField,
     after: state?.backfillCursor ?? null,
@@ -64,12 +69,24 @@ export async function backfillPage(context: SyncContext, stream: SyncStream): Pr
   await context.cache.write(stream.tables, async (database) => {
     await stream.storeDocuments(database, page);
     const currentState = await readSyncState(database, stream.key);
-    await writeSyncState(database, stream.key, {
-      ...(currentState ?? initialState),
-      backfillCursor,
-    });
+    // The prefetch and an open timeline page the same stream. Neither may move the cursor back.
+    if (dequal(currentState?.backfillCursor, state?.backfillCursor)) {
+      await writeSyncState(database, stream.key, {
+        ...(currentState ?? initialState),
+        backfillCursor,
+      });
+    }
   });
   return backfillCursor !== null;
+}
+
+/** Caches the next older page, and returns whether the stream has still older documents. */
+export async function backfillPage(context: SyncContext, stream: SyncStream): Promise<boolean> {
+  const state = await readStreamState(context, stream);
+  if (state?.backfillCursor === null) {
+    return false;
+  }
+  return cachePage(context, stream, state);
 }
 
 export function backfillAll(context: SyncContext, stream: SyncStream): Promise<void> {
@@ -104,7 +121,7 @@ async function storeChanges(
 }
 
 async function readChangeStart(context: SyncContext, stream: SyncStream): Promise<number | null> {
-  const state = await context.cache.read((database) => readSyncState(database, stream.key));
+  const state = await readStreamState(context, stream);
   return state && Math.max(0, state.changeCursor - CHANGE_OVERLAP_MS);
 }
 
@@ -112,7 +129,7 @@ async function readChangeStart(context: SyncContext, stream: SyncStream): Promis
 export async function refreshStream(context: SyncContext, stream: SyncStream): Promise<void> {
   const since = await readChangeStart(context, stream);
   if (since === null) {
-    await backfillPage(context, stream);
+    await cachePage(context, stream, null);
     return;
   }
   const documents = await context.documents.fetchChanges(stream.source, since);
@@ -122,8 +139,8 @@ export async function refreshStream(context: SyncContext, stream: SyncStream): P
 /** Caches the newest page, unless the stream has been synced before. */
 export function loadFirstPage(context: SyncContext, stream: SyncStream): Promise<void> {
   return runWithRetry(context, `load ${stream.key}`, async () => {
-    if ((await readChangeStart(context, stream)) === null) {
-      await backfillPage(context, stream);
+    if ((await readStreamState(context, stream)) === null) {
+      await cachePage(context, stream, null);
     }
   });
 }

@@ -6,7 +6,13 @@ import { selectCount } from '@/services/cache/database';
 import { readSyncState, writeSyncState } from '@/services/cache/syncStates';
 import { readTimeline } from '@/services/cache/timeline';
 import { createConversationStream, createTimelineStreams } from '@/services/sync/streams';
-import { backfillAll, backfillPage, refreshStream, watchStream } from '@/services/sync/syncStream';
+import {
+  backfillAll,
+  backfillPage,
+  loadFirstPage,
+  refreshStream,
+  watchStream,
+} from '@/services/sync/syncStream';
 import { syncWorkspace } from '@/services/sync/syncWorkspace';
 
 import { putConversation, putMessage } from '../../support/fakes/testConversations';
@@ -46,6 +52,21 @@ function countRows(table: string) {
   );
 }
 
+/** Holds the response to the next page request until the returned function is called. */
+function deferNextPage() {
+  const fetchPage = context.documents.fetchPage.bind(context.documents);
+  let releasePage;
+  const release = new Promise((resolve) => (releasePage = resolve));
+  jest
+    .spyOn(context.documents, 'fetchPage')
+    .mockImplementationOnce((source, request) => release.then(() => fetchPage(source, request)));
+  return releasePage;
+}
+
+function readStreamState() {
+  return context.cache.read((database) => readSyncState(database, stream.key));
+}
+
 function readCachedTimeline(conversationId: string) {
   return context.cache.read((database) => readTimeline(database, [conversationId], 1000));
 }
@@ -66,6 +87,36 @@ describe('a stream', () => {
     await backfillAll(context, stream);
 
     expect(context.documents.readCount).toBe(25);
+  });
+
+  it('caches one page when two tasks load the first page at the same time', async () => {
+    putConversations(25);
+    const write = context.cache.write;
+    let secondLoad;
+    // The second task finds no sync state just before the first task stores it.
+    jest.spyOn(context.cache, 'write').mockImplementationOnce((tables, operation) => {
+      secondLoad = loadFirstPage(context, stream);
+      return write(tables, operation);
+    });
+
+    await loadFirstPage(context, stream);
+    await secondLoad;
+
+    expect(await countRows('conversations')).toBe(10);
+  });
+
+  it('keeps its paging cursor when a slower task stores an earlier page', async () => {
+    putConversations(25);
+    const releasePage = deferNextPage();
+    const slowLoad = backfillPage(context, stream);
+    await backfillPage(context, stream);
+    await backfillPage(context, stream);
+    const expectedState = await readStreamState();
+
+    releasePage();
+    await slowLoad;
+
+    expect(await readStreamState()).toEqual(expectedState);
   });
 
   it('reads only the change and the overlap after a restart', async () => {
@@ -91,9 +142,7 @@ describe('a stream', () => {
     void watchStream(context, stream);
 
     await waitUntil(async () => expect(await countRows('conversations')).toBe(2));
-    expect(
-      await context.cache.read((database) => readSyncState(database, stream.key)),
-    ).toMatchObject({ changeCursor: 1 });
+    expect(await readStreamState()).toMatchObject({ changeCursor: 1 });
   });
 
   it('writes nothing once it is aborted', async () => {
