@@ -54,25 +54,25 @@ export function createSearchText(contact: Contact): string {
 }
 
 /** Each spelling costs a scan of all contacts, so the variants are in the search text and not here. */
-function listTermSpellings(term: string): string[] {
+function normalizeTerm(term: string): string {
   if (!NUMBER_PATTERN.test(term)) {
-    return [foldText(term)];
+    return foldText(term);
   }
   // "0151 …" and "0049 151 …" are stored as "+49151…".
   const digits = term.replace('(0)', '').replace(/\D/g, '');
-  return [digits.replace(/^0{1,2}(?=[1-9])/, '')];
+  return digits.replace(/^0{1,2}(?=[1-9])/, '');
 }
 
 /**
- * A contact matches if its search text contains one spelling of every returned term. The longest
- * term comes first, since it excludes the most contacts.
+ * A contact matches if its search text contains every returned term. The longest term comes first,
+ * since it excludes the most contacts.
  */
-export function parseSearchQuery(query: string): string[][] {
+export function parseSearchQuery(query: string): string[] {
   const text = parseTypedEmail(query) ?? cleanTypedText(query);
   const terms = NUMBER_PATTERN.test(text) ? [text] : text.split(/,?\s+|,$/);
   return [...new Set(terms)]
     .filter((term) => term !== '')
     .sort((first, second) => second.length - first.length)
     .slice(0, MAX_SEARCH_TERM_COUNT)
-    .map(listTermSpellings);
+    .map(normalizeTerm);
 }

@@ -98,13 +98,10 @@ function createSubstringPattern(text: string): string {
 }
 
 /** SQLite tests `terms` in their order. */
-function createTermsCondition(terms: string[][]): SqlCondition {
-  const termConditions = terms.map(
-    (spellings) => `(${spellings.map(() => 'search_text GLOB ?').join(' OR ')})`,
-  );
+function createTermsCondition(terms: string[]): SqlCondition {
   return {
-    sql: ['true', ...termConditions].join(' AND '),
-    parameters: terms.flat().map(createSubstringPattern),
+    sql: ['true', ...terms.map(() => 'search_text GLOB ?')].join(' AND '),
+    parameters: terms.map(createSubstringPattern),
   };
 }
 
@@ -114,7 +111,7 @@ export function createSearchCondition(query: string): SqlCondition {
 }
 
 /** With the rarest term first, a scan tests about one term per contact, however many there are. */
-async function sortBySelectivity(database: Database, terms: string[][]): Promise<string[][]> {
+async function sortBySelectivity(database: Database, terms: string[]): Promise<string[]> {
   if (terms.length < 2) {
     return terms;
   }
