@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -8,12 +6,12 @@ import { callSummaryField } from '@/domain/callables/calls';
 import { AppError } from '@/domain/errors';
 import type { CallLog } from '@/domain/models/callLog';
 import { getEntriesPath } from '@/domain/paths';
-import { createFormResolver } from '@/lib/createFormResolver';
 import { readCallLog } from '@/services/cache/calls';
 import { showToast } from '@/stores/toastStore';
 
 import { useCallSync } from './useCallSync';
 import { useCacheQuery } from '../useCacheQuery';
+import { useFormMutation, type FormMutation } from '../useFormMutation';
 import { useServices } from '../useServices';
 import { useUnsavedChangesGuard } from '../useUnsavedChangesGuard';
 
@@ -21,13 +19,9 @@ const summaryFormSchema = z.object({ summary: callSummaryField });
 
 type SummaryValues = z.infer<typeof summaryFormSchema>;
 
-interface CallSummaryForm {
+interface CallSummaryForm extends FormMutation<SummaryValues> {
   /** Null until the gateway's first event about the call has reached this device. */
   callLog: CallLog | null;
-  form: UseFormReturn<SummaryValues>;
-  submit: () => void;
-  isPending: boolean;
-  error: Error | null;
 }
 
 export function useCallSummaryForm(callId: string): CallSummaryForm {
@@ -40,23 +34,23 @@ export function useCallSummaryForm(callId: string): CallSummaryForm {
     tables: ['entries'],
     read: (database) => readCallLog(database, callId),
   });
-  const form = useForm({
-    resolver: createFormResolver(summaryFormSchema),
-    values: { summary: callLog?.summary ?? '' },
+  const mutation: FormMutation<SummaryValues> = useFormMutation({
+    schema: summaryFormSchema,
+    defaultValues: { summary: '' },
+    loadedValues: { summary: callLog?.summary ?? '' },
+    submitValues: saveSummary,
+    onSuccess: leaveScreen,
   });
-  const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
+  const { allowLeaving } = useUnsavedChangesGuard(mutation.form.formState.isDirty);
 
-  const { mutate, isPending, error } = useMutation({
-    async mutationFn({ summary }: SummaryValues) {
-      // Only the call's agent may write, and the `answered` event is what names that agent.
-      if (callLog === null || callLog.agentId === null) {
-        throw new AppError('call_not_stored', `Call ${callId} has no log with an agent yet`);
-      }
-      const callsPath = getEntriesPath(callLog.workspaceId, callLog.conversationId, 'calls');
-      await documents.updateDocument(`${callsPath}/${callLog.id}`, { summary: summary || null });
-    },
-    meta: { hasInlineError: true },
-  });
+  async function saveSummary({ summary }: SummaryValues): Promise<void> {
+    // Only the call's agent may write, and the `answered` event is what names that agent.
+    if (callLog === null || callLog.agentId === null) {
+      throw new AppError('call_not_stored', `Call ${callId} has no log with an agent yet`);
+    }
+    const callsPath = getEntriesPath(callLog.workspaceId, callLog.conversationId, 'calls');
+    await documents.updateDocument(`${callsPath}/${callLog.id}`, { summary: summary || null });
+  }
 
   function leaveScreen(): void {
     showToast({ message: t('calls.summary.saved') });
@@ -64,11 +58,5 @@ export function useCallSummaryForm(callId: string): CallSummaryForm {
     navigation.goBack();
   }
 
-  return {
-    callLog,
-    form,
-    submit: () => void form.handleSubmit((values) => mutate(values, { onSuccess: leaveScreen }))(),
-    isPending,
-    error,
-  };
+  return { ...mutation, callLog };
 }

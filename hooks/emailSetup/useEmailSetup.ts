@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useForm, type FieldErrors } from 'react-hook-form';
+import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { connectEmailChannelContract } from '@/domain/callables/channels';
 import { getErrorCode } from '@/domain/errors';
 import type { Channel } from '@/domain/models/channel';
-import { createFormResolver } from '@/lib/createFormResolver';
-import { playHaptic } from '@/lib/haptics';
 import { getErrorText } from '@/lib/i18n';
 import { showToast } from '@/stores/toastStore';
 
@@ -18,7 +16,8 @@ import {
   type EmailSetupValues,
 } from './emailSetupForm';
 import { useMember } from '../session/useMember';
-import { useCallable } from '../useCallable';
+import { useFormMutation } from '../useFormMutation';
+import { useServices } from '../useServices';
 import { useUnsavedChangesGuard } from '../useUnsavedChangesGuard';
 
 interface EmailSetup {
@@ -41,32 +40,34 @@ function isPasswordError(error: unknown): boolean {
 export function useEmailSetup(channel: Channel | undefined): EmailSetup {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { functions } = useServices();
   const { workspace } = useMember();
   const [areServersExpanded, setAreServersExpanded] = useState(false);
   const hasStoredPassword = channel !== undefined && channel.state !== 'not_connected';
-  const form = useForm({
-    resolver: createFormResolver(getEmailSetupSchema(hasStoredPassword)),
+  const { form, submit, isPending, error } = useFormMutation({
+    schema: getEmailSetupSchema(hasStoredPassword),
     defaultValues: getDefaultValues(channel, workspace.name),
+    submitValues: (values) => functions.call(connectEmailChannelContract, values),
+    onSuccess: leaveScreen,
+    onError: showPasswordError,
+    onInvalid: revealInvalidFields,
   });
   const { allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
 
-  const { mutate, isPending, error } = useCallable(connectEmailChannelContract, {
-    meta: { hasInlineError: true },
-    onSuccess: () => {
-      showToast({ message: t('channels.emailSetup.connected') });
-      allowLeaving();
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
-    },
-    onError: (refusal) => {
-      playHaptic('error');
-      if (isPasswordError(refusal)) {
-        const fieldError = { type: 'server', message: getErrorText(refusal) };
-        form.setError('password', fieldError, { shouldFocus: true });
-      }
-    },
-  });
+  function leaveScreen(): void {
+    showToast({ message: t('channels.emailSetup.connected') });
+    allowLeaving();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  function showPasswordError(refusal: Error): void {
+    if (isPasswordError(refusal)) {
+      const fieldError = { type: 'server', message: getErrorText(refusal) };
+      form.setError('password', fieldError, { shouldFocus: true });
+    }
+  }
 
   function revealInvalidFields({ username, imap, smtp }: FieldErrors<EmailSetupValues>): void {
     if (username ?? imap ?? smtp) {
@@ -79,11 +80,7 @@ export function useEmailSetup(channel: Channel | undefined): EmailSetup {
     hasStoredPassword,
     areServersExpanded,
     expandServers: () => setAreServersExpanded(true),
-    submit() {
-      if (!isPending) {
-        void form.handleSubmit((values) => mutate(values), revealInvalidFields)();
-      }
-    },
+    submit,
     isPending,
     error: isPasswordError(error) ? null : error,
     allowLeaving,
