@@ -2,7 +2,7 @@ import type { CallLog } from '@/domain/models/callLog';
 import type { Message } from '@/domain/models/message';
 import type { Note } from '@/domain/models/note';
 
-import { upsertRows, type Database, type SyncedRow } from './database';
+import { JSON_LIST, upsertRows, type Database, type SyncedRow } from './database';
 import type { SyncedDocument } from '../api/documentApi';
 
 function toEntryRow(
@@ -22,6 +22,17 @@ function toEntryRow(
   };
 }
 
+/** The server keeps a deleted conversation's entries until the purge, so a page can contain them. */
+async function storeEntryRows(database: Database, rows: SyncedRow[]): Promise<void> {
+  await upsertRows(database, 'entries', rows);
+  await database.runAsync(
+    `DELETE FROM entries WHERE conversation_id IN
+       (SELECT id FROM conversations
+        WHERE id IN ${JSON_LIST} AND is_deleted AND data ->> 'mergedIntoId' IS NULL)`,
+    [JSON.stringify(rows.map((row) => row.conversation_id))],
+  );
+}
+
 export function storeMessages(
   database: Database,
   documents: SyncedDocument<Message>[],
@@ -29,7 +40,7 @@ export function storeMessages(
   const rows = documents.map((document) =>
     toEntryRow('message', document, document.data.createdAt, document.data.storedAt),
   );
-  return upsertRows(database, 'entries', rows);
+  return storeEntryRows(database, rows);
 }
 
 export function storeCallLogs(
@@ -37,10 +48,10 @@ export function storeCallLogs(
   documents: SyncedDocument<CallLog>[],
 ): Promise<void> {
   const rows = documents.map((document) => toEntryRow('call', document, document.data.startedAt));
-  return upsertRows(database, 'entries', rows);
+  return storeEntryRows(database, rows);
 }
 
 export function storeNotes(database: Database, documents: SyncedDocument<Note>[]): Promise<void> {
   const rows = documents.map((document) => toEntryRow('note', document, document.data.createdAt));
-  return upsertRows(database, 'entries', rows);
+  return storeEntryRows(database, rows);
 }

@@ -4,11 +4,18 @@ import {
   removePendingChange,
   storeConversations,
 } from '@/services/cache/conversations';
+import { storeMessages } from '@/services/cache/entries';
 import { migrateDatabase } from '@/services/cache/migrations';
 import { addOutboxItem, readOutboxRows } from '@/services/cache/outbox';
+import { readTimeline } from '@/services/cache/timeline';
 
 import { createTestCache, openTestDatabase } from '../../support/fakes/testDatabase';
-import { buildOutboxMessage, buildTestConversation, toSyncedDocument } from '../../support/records';
+import {
+  buildOutboxMessage,
+  buildTestConversation,
+  buildTestMessage,
+  toSyncedDocument,
+} from '../../support/records';
 
 const CLOSING = {
   id: 'change',
@@ -20,6 +27,14 @@ let database;
 
 function storeConversation(fields, updatedAt: number) {
   return storeConversations(database, [toSyncedDocument(buildTestConversation(fields), updatedAt)]);
+}
+
+function storeMessage() {
+  return storeMessages(database, [toSyncedDocument(buildTestMessage(), 12)]);
+}
+
+async function readEntries() {
+  return (await readTimeline(database, ['mara_1'], 10)).entries;
 }
 
 beforeEach(async () => {
@@ -75,8 +90,24 @@ it('cancels the queued sends of a deleted conversation', async () => {
   expect(await readOutboxRows(database, ['mara_1'])).toEqual([]);
 });
 
+it('does not store an entry that arrives after its conversation was deleted', async () => {
+  await storeConversation({ deletedAt: 11 }, 11);
+
+  await storeMessage();
+
+  expect(await readEntries()).toEqual([]);
+});
+
 describe('a merged conversation', () => {
   const MERGED_FIELDS = { deletedAt: 11, mergedIntoId: 'other_1' };
+
+  it('still stores its entries', async () => {
+    await storeConversation(MERGED_FIELDS, 11);
+
+    await storeMessage();
+
+    expect(await readEntries()).toHaveLength(1);
+  });
 
   it('keeps its queued sends', async () => {
     await addOutboxItem(database, buildOutboxMessage());
