@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import Phone from 'lucide-react-native/icons/phone';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +21,8 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+const RETURNED_APPEARANCE = { icon: Check, tone: 'phone' } as const;
+
 interface CallRowProps extends RecentCall {
   now: number;
   hasCallBackLabel: boolean;
@@ -30,15 +33,17 @@ interface CallRowProps extends RecentCall {
 export const CallRow = memo(function CallRow({
   callLog,
   contact,
+  hasLaterAnsweredCall,
   now,
   hasCallBackLabel,
   onOpen,
   onCall,
 }: CallRowProps): ReactElement {
   const { t } = useTranslation();
-  const { icon, tone } = getCallAppearance(callLog);
   const name = formatContactName(contact);
-  const isMissed = isMissedInboundCall(callLog);
+  const isReturned = isMissedInboundCall(callLog) && hasLaterAnsweredCall;
+  const needsCallBack = isMissedInboundCall(callLog) && !isReturned;
+  const { icon, tone } = isReturned ? RETURNED_APPEARANCE : getCallAppearance(callLog);
   const numbers = listCallableNumbers(contact);
   // The contact may no longer have the number of that call.
   const number =
@@ -47,7 +52,7 @@ export const CallRow = memo(function CallRow({
   function renderCallButton(dialedNumber: string): ReactElement {
     const label = t(`calls.list.callAction.${callLog.direction}`, { name });
     const handlePress = (): void => onCall({ contactId: contact.id, number: dialedNumber });
-    return hasCallBackLabel ? (
+    return hasCallBackLabel && needsCallBack ? (
       <Chip
         isSelected
         tone="solid"
@@ -57,7 +62,7 @@ export const CallRow = memo(function CallRow({
       />
     ) : (
       <IconButton
-        variant={isMissed ? 'solid' : 'tinted'}
+        variant={needsCallBack ? 'solid' : 'tinted'}
         icon={Phone}
         label={label}
         onPress={handlePress}
@@ -76,7 +81,7 @@ export const CallRow = memo(function CallRow({
           <View className="flex-row items-center gap-2">
             <Text
               variant="message"
-              weight={isMissed ? 'semibold' : 'medium'}
+              weight={needsCallBack ? 'semibold' : 'medium'}
               numberOfLines={1}
               className="flex-1"
             >
@@ -89,7 +94,7 @@ export const CallRow = memo(function CallRow({
           <View className="flex-row items-center gap-1.5">
             <Icon icon={icon} size={14} color={tone} />
             <Text color={tone === 'error' ? 'error' : 'muted'} numberOfLines={1} className="flex-1">
-              {formatCallTitle(callLog)}
+              {isReturned ? t('calls.list.returned') : formatCallTitle(callLog)}
             </Text>
           </View>
           {callLog.summary !== null && (

@@ -15,6 +15,8 @@ export type CallFilter = 'all' | 'missed';
 export interface RecentCall {
   callLog: CallLog;
   contact: Contact;
+  /** Whether an agent has spoken with the contact since, so that nobody needs to call back. */
+  hasLaterAnsweredCall: boolean;
 }
 
 export interface RecentCallPage {
@@ -31,7 +33,16 @@ const FILTER_CONDITIONS: Record<CallFilter, string> = {
 const recentCallSchema = z.object({
   callLog: createJsonColumn(callLogSchema),
   contact: createJsonColumn(contactSchema),
+  hasLaterAnsweredCall: z.number().transform(Boolean),
 });
+
+const HAS_LATER_ANSWERED_CALL = `EXISTS (
+  SELECT 1 FROM conversations AS contact_conversations
+  JOIN entries AS later_calls INDEXED BY entries_by_conversation
+    ON later_calls.conversation_id = contact_conversations.id
+  WHERE contact_conversations.contact_id IN (contacts.id, contacts.data ->> 'mergedIntoId')
+    AND later_calls.created_at > entries.created_at
+    AND later_calls.type = 'call' AND later_calls.data ->> 'outcome' = 'answered')`;
 
 /** Null until the first page is cached. Calls that only a timeline has cached are left out, so the list has no gaps. */
 export async function readRecentCalls(
@@ -46,7 +57,9 @@ export async function readRecentCalls(
   const rows = await selectRows(
     database,
     recentCallSchema,
-    `SELECT entries.data AS callLog, contacts.data AS contact FROM entries
+    `SELECT entries.data AS callLog, contacts.data AS contact,
+       ${HAS_LATER_ANSWERED_CALL} AS hasLaterAnsweredCall
+     FROM entries
      JOIN conversations ON conversations.id = entries.conversation_id
      JOIN contacts ON contacts.id = conversations.contact_id
      WHERE entries.type = 'call' AND entries.created_at >= ? AND ${FILTER_CONDITIONS[filter]}

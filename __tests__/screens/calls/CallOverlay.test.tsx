@@ -154,6 +154,12 @@ describe('the summary', () => {
     expect(await screen.findByDisplayValue('Wants size 39.')).toBeVisible();
   });
 
+  it('shows the call as ended while its log still rings', async () => {
+    putCallLog(shop, { outcome: null, endedAt: null, providerCallId: CONNECTED.callId });
+
+    expect(await screen.findByText('Call ended')).toBeVisible();
+  });
+
   it('keeps its text while the call log has not arrived', async () => {
     await pressButton('Save summary');
 

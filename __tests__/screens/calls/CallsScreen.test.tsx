@@ -50,6 +50,25 @@ it('does not count an unanswered outbound call as missed', async () => {
   expect(await screen.findByText('No missed calls')).toBeVisible();
 });
 
+it('says that a missed caller has been reached since', async () => {
+  putCallLog(shop, { id: 'missed', startedAt: Date.now() - 60_000 });
+  putCallLog(shop, { id: 'returned', direction: 'outbound', outcome: 'answered' });
+
+  await openCallsTab();
+
+  expect(await screen.findByText('Missed · reached since')).toBeVisible();
+});
+
+it('keeps a call missed after a call back that was not answered', async () => {
+  putCallLog(shop, { id: 'earlier', outcome: 'answered', startedAt: Date.now() - 120_000 });
+  putCallLog(shop, { id: 'missed', startedAt: Date.now() - 60_000 });
+  putCallLog(shop, { id: 'unanswered', direction: 'outbound' });
+
+  await openCallsTab();
+
+  expect(await screen.findByText('Missed call')).toBeVisible();
+});
+
 it('calls back', async () => {
   putCallLog(shop);
   await openCallsTab();
@@ -92,7 +111,7 @@ it("hides a deleted contact's calls and keeps a merged contact's", async () => {
 
 it('loads older calls on request', async () => {
   for (let index = 0; index < CALL_PAGE_SIZE; index += 1) {
-    putCallLog(shop, { id: `answered-${index}`, outcome: 'answered' });
+    putCallLog(shop, { id: `outbound-${index}`, direction: 'outbound' });
   }
   putCallLog(shop, { startedAt: subDays(Date.now(), 30).getTime() });
   await openCallsTab();
