@@ -1,13 +1,13 @@
 import { readFile } from 'node:fs/promises';
 
-import { MAX_EMAIL_BYTES } from '@/functions/src/channels/email/limits';
 import { parseEmail } from '@/functions/src/channels/email/parsing/parseEmail';
+import { getHeaderOnlyReason } from '@/functions/src/channels/email/polling/fetchMail';
 
 /** Parses a mail as the product does. */
 export async function inspectEmailFile(filePath: string): Promise<object[]> {
   const source = await readFile(filePath);
-  const isOversized = source.length > MAX_EMAIL_BYTES;
-  const email = await parseEmail({ source, receivedAt: Date.now(), isOversized }, null);
+  const headerOnlyReason = getHeaderOnlyReason(source.length);
+  const email = await parseEmail({ source, receivedAt: Date.now(), headerOnlyReason }, null);
   const { eventType, fromAddress, contactAddress, subject, text, noticeType, report } = email;
   return [
     {

@@ -7,6 +7,7 @@ import {
   createEmailWorkspace,
   deleteTestMailboxes,
   getEmailChannel,
+  pollRepeatedly,
   receiveEmail,
   sendEmailReply,
 } from '../../support/backend/email';
@@ -14,12 +15,6 @@ import {
 afterEach(deleteTestMailboxes);
 
 const CONNECTED = { state: 'connected', lastError: null };
-
-async function pollRepeatedly(workspace: { id: string }, pollCount: number) {
-  for (let index = 0; index < pollCount; index += 1) {
-    await pollMailbox(workspace.id);
-  }
-}
 
 it('stays connected after one IMAP timeout, and releases the lease', async () => {
   const workspace = await createEmailWorkspace();

@@ -83,7 +83,7 @@ it('aborts a download that is far larger than its announced size', async () => {
 
   const download = withImapConnection(workspace.account, SESSION_TIMEOUT_MS, async (client) => {
     await openInbox(client);
-    await downloadMails(client, [{ uid: 1, sizeBytes: 1, receivedAt: 0 }]);
+    await downloadMails(client, [{ uid: 1, sizeBytes: 1, receivedAt: 0, headerOnlyReason: null }]);
   });
 
   await expect(download).rejects.toThrow('announcedBytes 1');

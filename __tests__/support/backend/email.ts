@@ -86,3 +86,9 @@ export async function createAnsweredEmail() {
   const [mail] = await listSentMails(workspace.address);
   return { workspace, message, mail };
 }
+
+export async function pollRepeatedly(workspace: { id: string }, pollCount: number) {
+  for (let index = 0; index < pollCount; index += 1) {
+    await pollMailbox(workspace.id);
+  }
+}

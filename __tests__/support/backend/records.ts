@@ -29,3 +29,7 @@ export async function listMessages(workspace: { id: string }) {
       (first, second) => first.createdAt - second.createdAt || first.storedAt - second.storedAt,
     );
 }
+
+export async function listBodies(workspace: { id: string }) {
+  return (await listMessages(workspace)).map((message) => message.body);
+}

@@ -2,11 +2,12 @@ import { emailSettingsSchema } from '@/domain/models/emailSettings';
 
 import type { MailAccount } from './mailAccount';
 import type { InboxStatus } from './polling/fetchMail';
-import { createCursor, getMailboxReference, NO_FAILURES } from './polling/mailboxState';
+import { getMailboxReference, NO_FAILURES } from './polling/mailboxState';
 import { getChannels } from '../../core/collections';
 import { findDocument } from '../../core/documents';
 import { firestore } from '../../core/firebaseAdmin';
 import { addChannelSecret } from '../channelSecrets';
+import { createCursor } from './polling/mailboxCursor';
 
 /** Stores the channel as connected, with its secret and its cursor, in one commit. */
 export async function saveMailAccount(

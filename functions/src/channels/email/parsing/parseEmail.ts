@@ -28,11 +28,11 @@ function parseHeader(source: Buffer): Promise<ParsedMail> {
   return simpleParser(Buffer.from(`${sliceHeader(source)}\r\n\r\n`, 'latin1'), PARSER_OPTIONS);
 }
 
-async function decodeEmail({ source, isOversized }: RawEmail): Promise<DecodedEmail> {
-  if (isOversized) {
+async function decodeEmail({ source, headerOnlyReason }: RawEmail): Promise<DecodedEmail> {
+  if (headerOnlyReason !== null) {
     return {
       mail: await parseHeader(source),
-      content: { text: '', files: [], noticeType: 'email_too_large' },
+      content: { text: '', files: [], noticeType: headerOnlyReason },
     };
   }
   try {

@@ -1,11 +1,11 @@
 import type { StatusUpdate } from '../../../messages/applyStatusUpdate';
 
 export interface RawEmail {
-  /** The MIME source, or only its header if `isOversized`. */
+  /** The MIME source, or only its header if `headerOnlyReason` is set. */
   source: Buffer;
   /** When the mail arrived in the mailbox. */
   receivedAt: number;
-  isOversized: boolean;
+  headerOnlyReason: 'email_too_large' | 'email_unreadable' | null;
 }
 
 export interface EmailFile {

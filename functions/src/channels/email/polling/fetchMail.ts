@@ -7,16 +7,18 @@ import type { RawEmail } from '../parsing/parsedEmail';
 /** The announced size up to which mails share one FETCH. */
 export const MAX_DOWNLOAD_BYTES = 4 * 1024 * 1024;
 
+/** After so many interrupted imports of a mail, only its header is imported. */
+export const MAX_INTERRUPTION_COUNT = 3;
+
 export interface InboxStatus {
   uidValidity: string;
   /** 0 for an empty inbox. */
   highestUid: number;
 }
 
-export interface MailListing {
+export interface MailListing extends Omit<RawEmail, 'source'> {
   uid: number;
   sizeBytes: number;
-  receivedAt: number;
 }
 
 export interface FetchedEmail extends RawEmail {
@@ -69,15 +71,30 @@ async function* fetchByUid(
   }
 }
 
+export function getHeaderOnlyReason(
+  sizeBytes: number,
+  interruptionCount = 0,
+): RawEmail['headerOnlyReason'] {
+  if (sizeBytes > MAX_EMAIL_BYTES) {
+    return 'email_too_large';
+  }
+  return interruptionCount >= MAX_INTERRUPTION_COUNT ? 'email_unreadable' : null;
+}
+
 /** Leaves out the mails that another client has removed. */
-export async function listMails(client: ImapFlow, uids: number[]): Promise<MailListing[]> {
+export async function listMails(
+  client: ImapFlow,
+  uids: number[],
+  interruptionCounts: Record<string, number>,
+): Promise<MailListing[]> {
   const listings = new Map<number, MailListing>();
   const responses = fetchByUid(client, uids, { size: true, internalDate: true });
   for await (const { uid, size, internalDate } of responses) {
     // A response without a size only announces that another client changed a flag.
     if (size !== undefined) {
       const receivedAt = internalDate instanceof Date ? internalDate.getTime() : Date.now();
-      listings.set(uid, { uid, sizeBytes: size, receivedAt });
+      const headerOnlyReason = getHeaderOnlyReason(size, interruptionCounts[uid]);
+      listings.set(uid, { uid, sizeBytes: size, receivedAt, headerOnlyReason });
     }
   }
   return [...listings.values()].sort((first, second) => first.uid - second.uid);
@@ -106,23 +123,21 @@ async function fetchSources(
   return sources;
 }
 
-function isOversized({ sizeBytes }: MailListing): boolean {
-  return sizeBytes > MAX_EMAIL_BYTES;
+function isHeaderOnly({ headerOnlyReason }: MailListing): boolean {
+  return headerOnlyReason !== null;
 }
 
-/** Of a mail above `MAX_EMAIL_BYTES`, only the header is downloaded. */
 export async function downloadMails(
   client: ImapFlow,
   listings: MailListing[],
 ): Promise<FetchedEmail[]> {
-  const regularListings = listings.filter((listing) => !isOversized(listing));
+  const regularListings = listings.filter((listing) => !isHeaderOnly(listing));
   const sources = new Map([
     ...(await fetchSources(client, regularListings, { source: true })),
-    ...(await fetchSources(client, listings.filter(isOversized), { headers: true })),
+    ...(await fetchSources(client, listings.filter(isHeaderOnly), { headers: true })),
   ]);
-  return listings.flatMap((listing) => {
-    const { uid, receivedAt } = listing;
+  return listings.flatMap(({ uid, receivedAt, headerOnlyReason }) => {
     const source = sources.get(uid);
-    return source ? [{ uid, source, receivedAt, isOversized: isOversized(listing) }] : [];
+    return source ? [{ uid, source, receivedAt, headerOnlyReason }] : [];
   });
 }

@@ -1,9 +1,12 @@
-import { startOfSecond } from 'date-fns/startOfSecond';
-import { subDays } from 'date-fns/subDays';
-
 import { listMails, openInbox, searchUids } from './fetchMail';
 import { importDownload, planDownloads, type ImportContext } from './importDownload';
-import { getUidScope, type MailboxCursor } from './mailboxState';
+import {
+  advanceCursor,
+  getUidScope,
+  markInterrupted,
+  startRescan,
+  type MailboxCursor,
+} from './mailboxCursor';
 
 const BATCH_SIZE = 100;
 
@@ -15,22 +18,6 @@ interface ImportOptions {
   stopAt: number;
   /** Called before each download. False means that the poll has lost its lease. */
   saveCursor: (cursor: MailboxCursor) => Promise<boolean>;
-}
-
-/** Starts over by arrival date. Receipts keep the mails that were already imported from doubling. */
-function startRescan(cursor: MailboxCursor, uidScope: string): MailboxCursor {
-  const since = Math.max(cursor.connectedAt, subDays(cursor.caughtUpAt, 1).getTime());
-  const rescanSince = startOfSecond(since).getTime();
-  return { ...cursor, uidScope, lastUid: 0, retryUids: [], rescanSince };
-}
-
-/** Marks `uids` as processed, except `retryUids`, which go to the end of the retry list. */
-function advanceCursor(cursor: MailboxCursor, uids: number[], retryUids: number[]): MailboxCursor {
-  return {
-    ...cursor,
-    lastUid: Math.max(cursor.lastUid, ...uids),
-    retryUids: [...cursor.retryUids.filter((uid) => !uids.includes(uid)), ...retryUids],
-  };
 }
 
 /** New mail comes first and retries go singly, so a mail that always fails delays no other. */
@@ -46,7 +33,7 @@ function* generateBatches(newUids: number[], getRetryUids: () => number[]): Gene
 
 /**
  * Imports the mail after `savedCursor` and returns the final cursor. Each download is first saved as
- * a retry, so one that ends the connection or the process is not the first of the next poll.
+ * interrupted, so one that ends the connection or the process is not the first of the next poll.
  */
 export async function importNewMail(
   context: ImportContext,
@@ -65,20 +52,20 @@ export async function importNewMail(
   });
 
   for (const batchUids of generateBatches(newUids, () => cursor.retryUids)) {
-    const listings = await listMails(context.client, batchUids);
+    const listings = await listMails(context.client, batchUids, cursor.interruptionCounts);
     const downloads = planDownloads(
       listings.filter(({ receivedAt }) => since === null || receivedAt >= since),
     );
     const failedUids: number[] = [];
     for (const download of downloads) {
       const uids = download.listings.map(({ uid }) => uid);
-      cursor = advanceCursor(cursor, uids, uids);
-      if (!(await saveCursor(cursor))) {
+      if (!(await saveCursor(markInterrupted(cursor, uids)))) {
         return cursor;
       }
       const storedUids = await importDownload(context, download);
-      cursor = advanceCursor(cursor, storedUids, []);
-      failedUids.push(...uids.filter((uid) => !storedUids.includes(uid)));
+      const unstoredUids = uids.filter((uid) => !storedUids.includes(uid));
+      cursor = advanceCursor(cursor, uids, unstoredUids);
+      failedUids.push(...unstoredUids);
       if (Date.now() > stopAt) {
         return cursor;
       }

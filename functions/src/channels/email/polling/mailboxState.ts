@@ -5,30 +5,15 @@ import { getWorkspacePath } from '@/domain/paths';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import type { InboxStatus } from './fetchMail';
+import { cursorSchema } from './mailboxCursor';
 import {
   commitGuardedUpdate,
   findDocument,
   getCollection,
   retryOnConflict,
 } from '../../../core/documents';
-import { hashKey } from '../../../core/hashKey';
-import type { MailAccount } from '../mailAccount';
 
 export const MAILBOXES_COLLECTION = 'mailboxes';
-
-const cursorSchema = z.object({
-  /** Identifies the server, account and UIDVALIDITY within which the UIDs below are valid. */
-  uidScope: z.string(),
-  lastUid: z.number(),
-  /** Mails at or below `lastUid` that are not stored yet. Every poll tries them again. */
-  retryUids: z.array(z.number()),
-  /** Set from a change of `uidScope` until the import has caught up. Older mail is skipped. */
-  rescanSince: epochMsSchema.nullable(),
-  connectedAt: epochMsSchema,
-  /** The start of the latest poll that left no mail behind. */
-  caughtUpAt: epochMsSchema,
-});
 
 /** Exists exactly while the workspace's mailbox is to be polled. */
 export const mailboxStateSchema = z.object({
@@ -43,29 +28,11 @@ export const mailboxStateSchema = z.object({
 
 export const NO_FAILURES = { failureCount: 0, refusedLoginCount: 0 };
 
-export type MailboxCursor = z.infer<typeof cursorSchema>;
 export type MailboxState = z.infer<typeof mailboxStateSchema>;
 
 export function getMailboxReference(workspaceId: string): DocumentReference<MailboxState> {
   const path = getWorkspacePath(workspaceId, MAILBOXES_COLLECTION);
   return getCollection(path, mailboxStateSchema).doc('inbox');
-}
-
-export function getUidScope(account: MailAccount, inbox: InboxStatus): string {
-  return hashKey(JSON.stringify([account.imap.host, account.username, inbox.uidValidity]));
-}
-
-/** The cursor of a newly connected mailbox: the mail that it already holds is not imported. */
-export function createCursor(account: MailAccount, inbox: InboxStatus): MailboxCursor {
-  const connectedAt = Date.now();
-  return {
-    uidScope: getUidScope(account, inbox),
-    lastUid: inbox.highestUid,
-    retryUids: [],
-    rescanSince: null,
-    connectedAt,
-    caughtUpAt: connectedAt,
-  };
 }
 
 function updateMailboxIf(

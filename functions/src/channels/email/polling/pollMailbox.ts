@@ -2,7 +2,8 @@ import * as logger from 'firebase-functions/logger';
 
 import { recordPollFailure, recoverEmailChannel } from './channelHealth';
 import { importNewMail } from './importNewMail';
-import { acquireLease, NO_FAILURES, updateLeasedMailbox, type MailboxCursor } from './mailboxState';
+import type { MailboxCursor } from './mailboxCursor';
+import { acquireLease, NO_FAILURES, updateLeasedMailbox } from './mailboxState';
 import { findMailAccount } from '../mailAccount';
 import { describeError } from '../transport/connectionErrors';
 import { withImapConnection } from '../transport/imapConnection';
