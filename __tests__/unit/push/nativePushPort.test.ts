@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
+import { pushReceiver } from '@/modules/push-receiver';
 import { createNativePushPort } from '@/services/device/push/createNativePushPort';
 
 import { FakeNetwork } from '../../support/fakes/FakeNetwork';
@@ -7,6 +8,7 @@ import { waitUntil } from '../../support/waitUntil';
 
 const mockStorage = new Map<string, string>();
 
+jest.mock('@/modules/push-receiver', () => ({ pushReceiver: { setEnabled: jest.fn() } }));
 jest.mock('expo-localization', () => ({ getLocales: () => [] }));
 jest.mock('@react-native-async-storage/async-storage', () => ({
   getItem: async (key) => mockStorage.get(key) ?? null,
@@ -54,6 +56,22 @@ it('asks for the permission once per sign-in, and returns the token after a deni
   expect(notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 
+it('asks for the permission again if the app exited during the prompt', async () => {
+  notifications.requestPermissionsAsync.mockReturnValueOnce(new Promise(jest.fn()));
+  void createNativePushPort(new FakeNetwork()).register();
+  await waitUntil(() => expect(notifications.requestPermissionsAsync).toHaveBeenCalled());
+
+  await createNativePushPort(new FakeNetwork()).register();
+
+  expect(notifications.requestPermissionsAsync).toHaveBeenCalledTimes(2);
+});
+
+it('disables the FCM receiver on an offline sign-out', async () => {
+  await failUnregistration();
+
+  expect(pushReceiver.setEnabled).toHaveBeenLastCalledWith(false);
+});
+
 it.each([
   ['a reconnect', (network: FakeNetwork) => network.setOnline(true)],
   ['a restart', () => createNativePushPort(new FakeNetwork())],
@@ -65,9 +83,27 @@ it.each([
   await waitUntil(() => expect(notifications.unregisterForNotificationsAsync).toHaveBeenCalled());
 });
 
-it('drops an unfinished unregistration when the next agent registers', async () => {
+it('enables the FCM receiver when the next agent registers', async () => {
+  const { push } = await failUnregistration();
+
+  await push.register();
+
+  expect(pushReceiver.setEnabled).toHaveBeenLastCalledWith(true);
+});
+
+it("keeps the FCM receiver disabled until the previous agent's token is deleted", async () => {
+  const { push } = await failUnregistration();
+  notifications.unregisterForNotificationsAsync.mockRejectedValueOnce(new Error('Offline'));
+
+  await expect(push.register()).rejects.toThrow('Offline');
+
+  expect(pushReceiver.setEnabled).toHaveBeenLastCalledWith(false);
+});
+
+it("keeps the next agent's token on a reconnect", async () => {
   const { network, push } = await failUnregistration();
   await push.register();
+  notifications.unregisterForNotificationsAsync.mockClear();
 
   network.setOnline(true);
   await push.register();

@@ -12,6 +12,7 @@ import pLimit from 'p-limit';
 import { deviceTokenSchema, pushMessageSchema, type DeviceToken } from '@/domain/models/push';
 import { i18n } from '@/lib/i18n';
 import { logError } from '@/lib/logError';
+import { pushReceiver } from '@/modules/push-receiver';
 
 import type { PushPort } from './pushPort';
 import type { ConnectivityPort } from '../connectivity';
@@ -32,13 +33,6 @@ async function createAndroidChannels(): Promise<void> {
   }
 }
 
-/** Returns true if the device was not registered before. */
-async function markRegistered(): Promise<boolean> {
-  const previousState = await AsyncStorage.getItem(STATE_KEY);
-  await AsyncStorage.setItem(STATE_KEY, 'registered');
-  return previousState !== 'registered';
-}
-
 async function finishUnregistration(): Promise<void> {
   if ((await AsyncStorage.getItem(STATE_KEY)) === 'unregistering') {
     await unregisterForNotificationsAsync();
@@ -46,9 +40,22 @@ async function finishUnregistration(): Promise<void> {
   }
 }
 
+async function registerDevice(): Promise<void> {
+  // FCM still delivers the previous agent's notifications to a token that was not deleted.
+  await finishUnregistration();
+  await pushReceiver?.setEnabled(true);
+  // Android 13 shows the permission prompt only after a channel exists.
+  await createAndroidChannels();
+  if ((await AsyncStorage.getItem(STATE_KEY)) === null) {
+    await requestPermissionsAsync();
+    await AsyncStorage.setItem(STATE_KEY, 'registered');
+  }
+}
+
 async function unregisterDevice(): Promise<void> {
   if ((await AsyncStorage.getItem(STATE_KEY)) !== null) {
     await AsyncStorage.setItem(STATE_KEY, 'unregistering');
+    await pushReceiver?.setEnabled(false);
     await dismissAllNotificationsAsync();
     await finishUnregistration();
   }
@@ -70,12 +77,7 @@ export function createNativeRegistration(
 
   return {
     async register() {
-      const isFirstRegistration = await runInOrder(markRegistered);
-      // Android 13 shows the permission prompt only after a channel exists.
-      await createAndroidChannels();
-      if (isFirstRegistration) {
-        await requestPermissionsAsync();
-      }
+      await runInOrder(registerDevice);
       return parseNativeToken(await getDevicePushTokenAsync());
     },
     unregister: () => runInOrder(unregisterDevice),

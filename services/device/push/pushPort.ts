@@ -8,7 +8,7 @@ export interface PushPort {
    * notifications start as soon as the user allows them in the system settings.
    */
   register(): Promise<DeviceToken>;
-  /** Removes the shown notifications and invalidates the token, if necessary after a reconnect. */
+  /** Stops and removes notifications at once. Offline, the token is invalidated after a reconnect. */
   unregister(): Promise<void>;
   isPermissionDenied(): Promise<boolean>;
   onTokenChange(listener: (device: DeviceToken) => void): Unsubscribe;
