@@ -52,6 +52,8 @@ const config: ExpoConfig = {
     '@config-plugins/react-native-webrtc',
     'expo-image-picker',
     'expo-sqlite',
+    // 425 Hz, 1 s on and 4 s off. react-native-incall-manager finds the file by this name.
+    ['expo-asset', { assets: ['./assets/incallmanager_ringback.mp3'] }],
     ['expo-audio', { enableBackgroundPlayback: false }],
     ['expo-localization', { supportedLocales: ['en', 'de'] }],
     [

@@ -64,7 +64,8 @@ const nativeMedia: CallMedia = {
     if (tone === 'ringtone') {
       InCallManager.startRingtone('_DEFAULT_', VIBRATION_PATTERN_MS, 'default', RING_DURATION_SEC);
     } else if (tone === 'ringback') {
-      InCallManager.startRingback('_DTMF_');
+      // On iOS, `_DTMF_` and `_DEFAULT_` play the Marimba ringtone.
+      InCallManager.startRingback('_BUNDLE_');
     }
   },
 
