@@ -1,6 +1,11 @@
-import type { Attachment, AttachmentVariant } from '@/domain/models/attachment';
+import {
+  attachmentVariantSchema,
+  type Attachment,
+  type AttachmentVariant,
+} from '@/domain/models/attachment';
 import { normalizeMimeType } from '@/domain/rules/fileNames';
 
+import { readCachedAttachmentIds } from '../cache/downloads';
 import { readUnsentAttachmentIds } from '../cache/uploads';
 import type {
   FileArea,
@@ -24,12 +29,16 @@ export function getOutgoingLocation(attachment: Attachment): FileLocation {
   return { ...describeFile(attachment), area: 'outgoing', key: attachment.id };
 }
 
+function getDownloadKey(attachmentId: string, variant: AttachmentVariant): string {
+  return `${attachmentId}-${variant}`;
+}
+
 export function getDownloadLocation(
   attachment: Attachment,
   variant: AttachmentVariant,
 ): FileLocation {
   const description = variant === 'thumbnail' ? THUMBNAIL_DESCRIPTION : describeFile(attachment);
-  return { ...description, area: 'downloads', key: `${attachment.id}-${variant}` };
+  return { ...description, area: 'downloads', key: getDownloadKey(attachment.id, variant) };
 }
 
 async function deleteFiles(
@@ -51,6 +60,25 @@ export async function trimDownloadCache(files: FilePort): Promise<void> {
       return totalBytes > MAX_DOWNLOAD_CACHE_BYTES || index >= MAX_DOWNLOAD_CACHE_FILE_COUNT;
     });
   await deleteFiles(files, 'downloads', excessFiles);
+}
+
+/** Deletes the downloads that belong to no cached message. */
+export async function deleteUnusedDownloads({
+  files,
+  cache,
+}: Pick<Services, 'files' | 'cache'>): Promise<void> {
+  const downloads = await files.listFiles('downloads');
+  const attachmentIds = await cache.read(readCachedAttachmentIds);
+  const usedKeys = new Set(
+    attachmentIds.flatMap((id) =>
+      attachmentVariantSchema.options.map((variant) => getDownloadKey(id, variant)),
+    ),
+  );
+  await deleteFiles(
+    files,
+    'downloads',
+    downloads.filter(({ key }) => !usedKeys.has(key)),
+  );
 }
 
 /** Call it only while no picker is open: a picked file is stored before its draft is. */

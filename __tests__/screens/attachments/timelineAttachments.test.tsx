@@ -69,6 +69,15 @@ describe('a photo', () => {
     await waitFor(() => expect(files.downloads).toHaveLength(1));
   });
 
+  it('leaves the device when a colleague deletes the contact', async () => {
+    const shop = await showAttachment(PHOTO);
+    await waitFor(() => expect(shop.services.files.listKeys('downloads')).toHaveLength(1));
+
+    act(() => shop.patchDocument('conversations/mara_1', { deletedAt: Date.now() }));
+
+    await waitFor(() => expect(shop.services.files.listKeys('downloads')).toEqual([]));
+  });
+
   it('appears once the server has fetched it', async () => {
     const shop = await showAttachment({
       ...PHOTO,
