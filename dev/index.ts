@@ -20,7 +20,13 @@ import { Platform } from 'react-native';
 import { createBrowserFilePort } from './fakes/createBrowserFilePort';
 import { createFakeCallPort } from './fakes/createFakeCallPort';
 import { FakePushPort } from './fakes/FakePushPort';
-import { derivePort, PROJECT_ID, REGION, type PortName } from './settings';
+import {
+  DENY_PERMISSIONS_PARAMETER,
+  derivePort,
+  PROJECT_ID,
+  REGION,
+  type PortName,
+} from './settings';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -47,6 +53,12 @@ connectAuthEmulator(auth, getServerUrl('auth'), { disableWarnings: true });
 const firestore = createFirestore(firebaseApp);
 connectFirestoreEmulator(firestore, bundleUrl.hostname, getServerPort('firestore'));
 
+const hasPermissions =
+  !isBrowser || !new URLSearchParams(window.location.search).has(DENY_PERMISSIONS_PARAMETER);
+
+const push = new FakePushPort();
+push.hasPermission = hasPermissions;
+
 const services: Services = {
   ...createCoreServices({
     auth,
@@ -55,8 +67,8 @@ const services: Services = {
     databaseName: 'tresen-dev.db',
   }),
   calls: createFakeCallPort(getServerUrl('phone')),
-  files: isBrowser ? createBrowserFilePort() : createNativeFilePort(),
-  push: new FakePushPort(),
+  files: isBrowser ? createBrowserFilePort(hasPermissions) : createNativeFilePort(),
+  push,
 };
 
 registerRootComponent(() => createElement(App, { services }));

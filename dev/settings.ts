@@ -37,3 +37,6 @@ export function derivePort(appPort: number, name: PortName): number {
 
 /** A simulated call with this customer ends as if the microphone permission were denied. */
 export const MICROPHONE_DENIED_NUMBER = '+4915100000403';
+
+/** With this query parameter, the preview acts as if the camera and notifications were denied. */
+export const DENY_PERMISSIONS_PARAMETER = 'denyPermissions';

@@ -1,4 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
+import { Timestamp } from 'firebase-admin/firestore';
 
 import { getMessages } from '@/functions/src/core/collections';
 import { firestore } from '@/functions/src/core/firebaseAdmin';
@@ -11,20 +12,27 @@ import { buildTestMessage } from '../support/records';
 
 const ENTRY_COUNT = 5000;
 const SCROLL_STEP = 300;
+/** Fixed, so that no day separator falls between the first two pages. */
+const HISTORY_END = Date.UTC(2026, 0, 15, 20);
 
 async function openLongTimeline(page: Page, entryCount: number) {
   const workspace = await createTestWorkspace();
   const { conversationId } = await routeMessage(workspace, { body: 'The newest' });
+  const messages = getMessages(workspace.id, conversationId).withConverter(null);
   const batch = firestore.batch();
   for (let index = 1; index < entryCount; index += 1) {
-    const createdAt = Date.now() - index * 600_000;
+    const createdAt = HISTORY_END - index * 600_000;
     const message = buildTestMessage({
       workspaceId: workspace.id,
       conversationId,
       body: `Older ${index}`,
       createdAt,
     });
-    batch.create(getMessages(workspace.id, conversationId).doc(message.id), message);
+    // With the current time as `updatedAt`, the change listener would download every entry.
+    batch.create(messages.doc(message.id), {
+      ...message,
+      updatedAt: Timestamp.fromMillis(createdAt),
+    });
   }
   await batch.commit();
   await signIn(page, workspace.agent);
@@ -70,9 +78,10 @@ test('a timeline of 5,000 entries opens at its newest and pages back without jum
   await context.setOffline(true);
   await expect(async () => {
     await page.mouse.wheel(0, -100_000);
-    await expect(page.getByText('Older messages load when you are online')).toBeInViewport({
-      timeout: 200,
-    });
+    // The notice follows the last rendered row, which is not always the oldest cached one.
+    for (const text of ['Older 49', 'Older messages load when you are online']) {
+      await expect(page.getByText(text)).toBeInViewport({ ratio: 1, timeout: 200 });
+    }
   }).toPass();
   const readTop = await findTopEntry(page);
   const expectedTop = await readTop();

@@ -1,3 +1,4 @@
+import { AppError } from '@/domain/errors';
 import type {
   FileDescription,
   FilePort,
@@ -77,9 +78,12 @@ function saveToDownloads(uri: string, { fileName }: FileDescription): Promise<vo
 }
 
 /** Every source is the browser's file dialog. Opening or sharing a file downloads it. */
-export function createBrowserFilePort(): FilePort {
+export function createBrowserFilePort(hasCameraPermission: boolean): FilePort {
   return {
-    pickFiles,
+    pickFiles: (source) =>
+      source === 'camera' && !hasCameraPermission
+        ? Promise.reject(new AppError('camera_denied', 'The camera permission is denied'))
+        : pickFiles(source),
     convertToJpeg,
     findFile,
     listFiles,

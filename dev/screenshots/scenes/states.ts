@@ -1,5 +1,6 @@
 import type { Route } from '@playwright/test';
 
+import { DENY_PERMISSIONS_PARAMETER } from '../../settings';
 import type { AppDriver } from '../AppDriver';
 import {
   defineLoadingScene,
@@ -86,6 +87,22 @@ export const STATE_SEQUENCES: SceneSequence[] = [
         await app.press(/^Mara Keller/);
       }),
       defineScene('offline', (app) => app.setOffline(true)),
+    ],
+  },
+  {
+    name: 'denied',
+    scenes: [
+      defineScene('notifications', async (app) => {
+        await app.page.goto(`/?${DENY_PERMISSIONS_PARAMETER}`);
+        await openDemoShop(app);
+        await app.press('common.tabs.Settings');
+        await app.scrollToText('push.permissionDenied');
+      }),
+      defineScene('camera', async (app) => {
+        await app.press('common.tabs.Inbox', /^Mara Keller/);
+        await app.press('attachments.attach', 'attachments.source.camera');
+        await app.waitForText('errors.camera_denied');
+      }),
     ],
   },
   {
