@@ -27,8 +27,10 @@ test('an agent answers a call, saves its summary and calls back', async ({ page 
   }
 
   await expect(page.getByRole('dialog', { name: 'Call' }).getByText('Line busy')).toBeVisible();
-  expect(await listCallLogs(workspace)).toMatchObject([
-    { direction: 'inbound', outcome: 'answered', agentId: agent.id, summary: 'Wants size 39.' },
-    { direction: 'outbound', outcome: 'missed', agentId: agent.id },
-  ]);
+  await expect
+    .poll(() => listCallLogs(workspace))
+    .toMatchObject([
+      { direction: 'inbound', outcome: 'answered', agentId: agent.id, summary: 'Wants size 39.' },
+      { direction: 'outbound', outcome: 'missed', agentId: agent.id },
+    ]);
 });

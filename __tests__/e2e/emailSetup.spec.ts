@@ -1,13 +1,12 @@
 import { expect, test } from '@playwright/test';
 
-import { runScheduledJob } from '@/dev/backend/scheduledJobs';
 import { buildMailAccount } from '@/dev/seed/connectEmailChannel';
-import { createMailbox, deliverMail } from '@/dev/simulators/mail/mailSimulatorClient';
+import { createMailbox } from '@/dev/simulators/mail/mailSimulatorClient';
 
 import { createTestWorkspace } from '../support/backend/workspaces';
-import { CUSTOMER_EMAIL } from '../support/customers';
 import { signIn } from '../support/e2e/app';
 import { submitEmailSetup } from '../support/e2e/emailSetup';
+import { receiveEmail } from '../support/e2e/inboundEmail';
 
 test('an admin corrects a wrong password, connects the mailbox and receives a mail', async ({
   page,
@@ -26,7 +25,9 @@ test('an admin corrects a wrong password, connects the mailbox and receives a ma
   await expect(page.getByText('1 of 3 channels connected')).toBeVisible();
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await deliverMail(account.address, { from: CUSTOMER_EMAIL, text: 'Do you ship to Austria?' });
-  await runScheduledJob('pollMailboxes');
+  await receiveEmail(
+    { ...workspace, address: account.address },
+    { text: 'Do you ship to Austria?' },
+  );
   await expect(page.getByText('Do you ship to Austria?')).toBeVisible();
 });

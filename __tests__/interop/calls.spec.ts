@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { getUnixTime } from 'date-fns/getUnixTime';
 
 import { listCallLogs } from '../support/backend/calls';
 import { CUSTOMER_NUMBER } from '../support/customers';
@@ -215,17 +216,19 @@ test('the gateway ends the call of an app that has crashed', async ({
   openApp,
 }) => {
   const app = await openApp(workspace.agent);
+  const dialedAtSec = getUnixTime(Date.now());
   await connectOutboundCall(app, customer);
-  const answeredAt = performance.now();
+  const connectedAtSec = getUnixTime(Date.now());
   await expectAudioInBothDirections(app, customer);
+  const crashedAtSec = getUnixTime(Date.now());
 
   await app.page.close();
 
   await customer.waitForEvent('CALL_CLOSED');
-  const elapsedSec = (performance.now() - answeredAt) / 1000;
   await expectCallLogs(workspace, [{ ...HAS_ENDED, outcome: 'answered' }]);
   const [{ durationSec }] = await listCallLogs(workspace);
-  expect(Math.abs(durationSec - elapsedSec)).toBeLessThan(3);
+  expect(durationSec).toBeGreaterThanOrEqual(crashedAtSec - connectedAtSec);
+  expect(durationSec).toBeLessThanOrEqual(getUnixTime(Date.now()) - dialedAtSec);
 });
 
 test('a denied microphone places no call', async ({ workspace, openApp }) => {

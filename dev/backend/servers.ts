@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener, type Server } from 'node:http';
+import { createServer, type RequestListener } from 'node:http';
 import { connect } from 'node:net';
 
 import type { PortName } from '../settings';
@@ -9,10 +9,10 @@ export async function startHttpServer(
   portName: PortName,
   listener: RequestListener,
   host = LOOPBACK_HOST,
-): Promise<Server> {
-  const server = createServer(listener).listen(getPort(portName), host);
-  await once(server, 'listening');
-  return server;
+): Promise<void> {
+  // Closing an idle connection races with its reuse by a busy client, whose request then fails.
+  const server = createServer({ keepAliveTimeout: 0 }, listener);
+  await once(server.listen(getPort(portName), host), 'listening');
 }
 
 export function isPortInUse(portName: PortName): Promise<boolean> {

@@ -4,19 +4,17 @@ import { getNotes } from '@/dev/seed/getNotes';
 import { buildMessage } from '@/domain/models/message';
 import { getWorkspacePath } from '@/domain/paths';
 import { attachmentStore } from '@/functions/src/attachments/firestoreAttachmentStore';
+import { logCall } from '@/functions/src/channels/phone/logCall';
 import {
   PURGE_PAGE_SIZE,
   purgeExpiredContacts,
 } from '@/functions/src/contacts/purgeDeletedContacts';
-import {
-  getCallLogs,
-  getContacts,
-  getConversations,
-  getMessages,
-} from '@/functions/src/core/collections';
+import { getContacts, getConversations, getMessages } from '@/functions/src/core/collections';
 import { firestore } from '@/functions/src/core/firebaseAdmin';
 
 import { createDuplicateContacts, queueReply } from './conversationSteps';
+import { callFunction } from '../../support/backend/callables';
+import { buildLogCallRequest } from '../../support/backend/calls';
 import { deleteContact, findOwnerId, mergeContacts } from '../../support/backend/contacts';
 import { routeMessage } from '../../support/backend/inbound';
 import { listContacts, listMessages } from '../../support/backend/records';
@@ -46,7 +44,7 @@ async function createDeletedContact(dayCount) {
   });
   await queueReply(workspace, location, { messageId: 'reply', attachmentIds: ['invoice'] });
   await getNotes(workspace.id, location.conversationId).add({ body: 'Regular customer' });
-  await getCallLogs(workspace.id, location.conversationId).add({ summary: 'Asked for size 39' });
+  await callFunction(logCall, workspace.agent, buildLogCallRequest(location.contactId));
   await deleteContact(workspace, location.contactId);
   await backdateDeletion(getContacts(workspace.id).doc(location.contactId), dayCount);
   return { workspace, location };

@@ -36,10 +36,18 @@ function backdateExpiry(invite, dayCount: number) {
 }
 
 describe('inviting', () => {
-  it('stores an invite for 7 days without its code', async () => {
+  it('stores an invite that expires after 7 days', async () => {
+    const requestedAt = Date.now();
+
+    const { invite } = await createInvitedUser(workspace);
+
+    expect(invite.expiresAt).toBeGreaterThanOrEqual(addDays(requestedAt, 7).getTime());
+    expect(invite.expiresAt).toBeLessThanOrEqual(addDays(Date.now(), 7).getTime());
+  });
+
+  it('does not store the code', async () => {
     const { code, invite } = await createInvitedUser(workspace);
 
-    expect(invite.expiresAt).toBeCloseTo(addDays(Date.now(), 7).getTime(), -5);
     expect(JSON.stringify(invite)).not.toMatch(new RegExp(code.replaceAll('-', '-?'), 'i'));
   });
 

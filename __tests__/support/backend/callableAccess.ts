@@ -1,5 +1,7 @@
 import * as functionExports from '@/functions/src';
 
+import { buildLogCallRequest } from './calls';
+
 interface CallableAccess {
   level: 'user' | 'member' | 'admin';
   /** Required for a callable whose request holds an id: a valid request with another workspace's ids. */
@@ -49,14 +51,7 @@ export const CALLABLE_ACCESS: Record<string, CallableAccess> = {
   issueSipCredential: { level: 'member' },
   logCall: {
     level: 'member',
-    buildForeignRequest: ({ contactId }) => ({
-      callId: 'call',
-      contactId,
-      direction: 'inbound',
-      startedAt: Date.now() - 60_000,
-      durationSec: 30,
-      summary: '',
-    }),
+    buildForeignRequest: ({ contactId }) => buildLogCallRequest(contactId),
   },
   markConversationRead: {
     level: 'member',

@@ -46,3 +46,14 @@ export async function listCallLogs(workspace: { id: string }) {
   );
   return callLogs.flat();
 }
+
+export function buildLogCallRequest(contactId: string) {
+  return {
+    callId: 'call',
+    contactId,
+    direction: 'inbound',
+    startedAt: Date.now(),
+    durationSec: 180,
+    summary: ' Wants size 39. ',
+  };
+}

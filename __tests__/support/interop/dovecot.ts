@@ -1,17 +1,19 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { chown, mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
-import { connect, createServer } from 'node:net';
+import { connect } from 'node:net';
 import { tmpdir, userInfo } from 'node:os';
 import path from 'node:path';
 
-import { z } from 'zod';
-
-import { LOOPBACK_HOST } from '@/dev/backend/addresses';
+import { getPort, LOOPBACK_HOST } from '@/dev/backend/addresses';
 import type { TlsCredentials } from '@/dev/backend/tlsCertificate';
 import { MAILBOX_PASSWORD } from '@/dev/simulators/mail/mailSimulatorClient';
 
 import { waitUntil } from '../waitUntil';
+
+const FIRST_PORT_OFFSET = 20;
+
+let serverCount = 0;
 
 /** Dovecot refuses to serve mail as root, so root runs it as "nobody". */
 function getServerUser() {
@@ -20,13 +22,11 @@ function getServerUser() {
   return { name, groupName: readId('-gn'), uid: Number(readId('-u')), gid: Number(readId('-g')) };
 }
 
-async function findFreePorts() {
-  const servers = [createServer(), createServer()];
-  await Promise.all(servers.map((server) => once(server.listen(0, LOOPBACK_HOST), 'listening')));
-  const addressSchema = z.object({ port: z.number() });
-  const [tls, starttls] = servers.map((server) => addressSchema.parse(server.address()).port);
-  await Promise.all(servers.map((server) => once(server.close(), 'close')));
-  return { tls, starttls };
+/** Fixed ports between those of the backend and of the call tests. Any process can take an ephemeral one. */
+function allocatePorts() {
+  const firstPort = getPort('app') + FIRST_PORT_OFFSET + 2 * serverCount;
+  serverCount += 1;
+  return { tls: firstPort, starttls: firstPort + 1 };
 }
 
 function createConfig({ directory, user, ports, hasTls }) {
@@ -80,7 +80,7 @@ function createConfig({ directory, user, ports, hasTls }) {
 /** Starts a private Dovecot that has a mailbox for any user name. Without `credentials` it has no TLS. */
 export async function startDovecot(credentials: TlsCredentials | null) {
   const user = getServerUser();
-  const ports = await findFreePorts();
+  const ports = allocatePorts();
   const directory = await mkdtemp(path.join(tmpdir(), 'tresen-dovecot-'));
   const config = createConfig({ directory, user, ports, hasTls: credentials !== null });
   await chown(directory, user.uid, user.gid);

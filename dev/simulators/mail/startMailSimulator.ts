@@ -73,10 +73,5 @@ export async function startMailSimulator(): Promise<void> {
   const credentials = await readTlsCredentials();
   const imapServer = await startImapServer(mailboxes, credentials);
   await startSmtpServer(mailboxes, credentials);
-  const server = await startHttpServer(
-    'mailControl',
-    createControlApi(mailboxes, imapServer.control),
-  );
-  // A client that is busy encoding a large mail would not notice that its idle connection closed.
-  server.keepAliveTimeout = 0;
+  await startHttpServer('mailControl', createControlApi(mailboxes, imapServer.control));
 }
