@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { parseTypedPhone } from '@/domain/rules/addresses';
 import { assignNumber, releaseNumber } from '@/functions/src/channels/phone/phoneNumbers';
 
-import { requireWorkspace } from './requireWorkspace';
+import { requireWorkspace, workspaceOptionSchema } from './requireWorkspace';
 import { runCommand } from './runCommand';
 
 const NO_WORKSPACE = 'none';
@@ -18,7 +18,7 @@ runCommand({
       // The country has no effect on an international number.
       .transform((text) => parseTypedPhone(text, 'DE'))
       .pipe(z.string(NUMBER_MESSAGE)),
-    workspace: z.string('Expected a workspace id or an admin e-mail address'),
+    workspace: workspaceOptionSchema,
   }),
   async execute({ number, workspace: workspaceOption }) {
     if (workspaceOption === NO_WORKSPACE) {

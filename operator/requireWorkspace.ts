@@ -1,9 +1,13 @@
+import { z } from 'zod';
+
 import { idSchema } from '@/domain/models/common';
 import type { Workspace } from '@/domain/models/workspace';
 import { parseTypedEmail } from '@/domain/rules/addresses';
 import { isActiveAdmin } from '@/domain/rules/teamRoles';
 import { getAgents, getWorkspaces } from '@/functions/src/core/collections';
 import { findDocument } from '@/functions/src/core/documents';
+
+export const workspaceOptionSchema = z.string('Expected a workspace id or an admin e-mail address');
 
 async function findWorkspaceId(idOrAdminEmail: string): Promise<string | undefined> {
   const email = parseTypedEmail(idOrAdminEmail);

@@ -5,7 +5,7 @@ import { isSubscriptionGateOpen } from '@/domain/rules/subscriptionGate';
 import { getWorkspaces } from '@/functions/src/core/collections';
 import { updateDocument } from '@/functions/src/core/documents';
 
-import { requireWorkspace } from './requireWorkspace';
+import { requireWorkspace, workspaceOptionSchema } from './requireWorkspace';
 import { runCommand } from './runCommand';
 
 const statusSchema = subscriptionSchema.shape.subscriptionStatus;
@@ -18,7 +18,7 @@ const endDateSchema = z.iso
 runCommand({
   usage: `npm run operator:set-subscription -- --workspace <id or admin e-mail> --status <${statusSchema.options.join('|')}> --ends <YYYY-MM-DD>`,
   optionsSchema: z.object({
-    workspace: z.string('Expected a workspace id or an admin e-mail address'),
+    workspace: workspaceOptionSchema,
     status: statusSchema,
     ends: endDateSchema,
   }),

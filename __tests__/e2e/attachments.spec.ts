@@ -10,7 +10,7 @@ import { whatsappSimulator } from '@/dev/simulators/whatsapp/whatsappSimulator';
 
 import { createEmailWorkspace } from '../support/backend/email';
 import { createWhatsappWorkspace, receiveWhatsapp } from '../support/backend/whatsapp';
-import { signIn } from '../support/e2e/app';
+import { getButton, signIn } from '../support/e2e/app';
 import { getTimeline, openConversation, sendReply } from '../support/e2e/conversation';
 import { receiveEmail } from '../support/e2e/inboundEmail';
 import { createTestImage } from '../support/mediaFiles';
@@ -21,10 +21,6 @@ const PDF_FILE = {
   bytes: randomBytes(2000),
 };
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 async function attachFile(page: Page, source: string, { fileName, mimeType, bytes }) {
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Attach').click();
@@ -33,45 +29,62 @@ async function attachFile(page: Page, source: string, { fileName, mimeType, byte
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-test('receives a photo and a voice note on WhatsApp, and answers with a photo and a PDF', async ({
-  page,
-}) => {
+async function openWhatsappConversation(page: Page, message = {}) {
   const workspace = await createWhatsappWorkspace();
-  const { account } = workspace;
-  await receiveWhatsapp(workspace, {
-    file: {
-      mimeType: 'image/jpeg',
-      base64: (await createTestImage(1440, 1080)).toString('base64'),
-    },
-  });
-  const voiceNote = await createDemoFile('voice-message.wav');
-  // The browser recognizes the audio format by its content.
-  await receiveWhatsapp(workspace, {
-    text: undefined,
-    file: { mimeType: 'audio/ogg', base64: voiceNote.bytes.toString('base64') },
-  });
+  await receiveWhatsapp(workspace, message);
   await signIn(page, workspace.agent);
   await openConversation(page);
+  return workspace;
+}
 
+async function openEmailConversation(page: Page, mail = {}) {
+  const workspace = await createEmailWorkspace();
+  await receiveEmail(workspace, mail);
+  await signIn(page, workspace.agent);
+  await openConversation(page, /^mara@example\.test/);
+  return workspace;
+}
+
+test('a WhatsApp photo shows as a thumbnail and opens at full size', async ({ page }) => {
+  const base64 = (await createTestImage(1440, 1080)).toString('base64');
+  await openWhatsappConversation(page, { file: { mimeType: 'image/jpeg', base64 } });
   await expect(getButton(page, /^Photo /).locator('img')).toHaveJSProperty('naturalWidth', 720);
+
   await getButton(page, /^Photo /).click();
+
   await expect(page.getByRole('dialog').locator('img').last()).toHaveJSProperty(
     'naturalWidth',
     1440,
   );
-  await getButton(page, 'Close').click();
+});
+
+test('a WhatsApp voice message plays, pauses and seeks', async ({ page }) => {
+  const base64 = (await createDemoFile('voice-message.wav')).bytes.toString('base64');
+  // The browser recognizes the audio format by its content.
+  await openWhatsappConversation(page, {
+    text: undefined,
+    file: { mimeType: 'audio/ogg', base64 },
+  });
   await expect(page.getByText('0:18', { exact: true })).toBeVisible();
+
   await getButton(page, 'Play voice message').click();
   await getButton(page, 'Pause voice message').click();
   await page.getByRole('slider').click();
-  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', '9');
 
-  const photo = {
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', '9');
+});
+
+test('a reply with two files reaches WhatsApp as a scaled JPEG and an unchanged PDF', async ({
+  page,
+}) => {
+  const { account } = await openWhatsappConversation(page);
+  const bytes = await createTestImage(4096, 1024, 'webp');
+
+  await attachFile(page, 'Photos and videos', {
     fileName: 'vase.webp',
     mimeType: 'image/webp',
-    bytes: await createTestImage(4096, 1024, 'webp'),
-  };
-  await attachFile(page, 'Photos and videos', photo);
+    bytes,
+  });
   await attachFile(page, 'Files', PDF_FILE);
   await sendReply(page, 'Your replacement');
 
@@ -90,23 +103,22 @@ test('receives a photo and a voice note on WhatsApp, and answers with a photo an
   expect(sentPdf).toEqual(PDF_FILE.bytes);
 });
 
-test('opens the PDF of an e-mail, and sends one that was queued offline before a restart', async ({
-  page,
-  context,
-}) => {
-  const workspace = await createEmailWorkspace();
-  await receiveEmail(workspace, { attachments: [PDF_FILE] });
-  await signIn(page, workspace.agent);
-  await openConversation(page, /^mara@example\.test/);
-
+test('the PDF of an e-mail opens byte for byte', async ({ page }) => {
+  await openEmailConversation(page, { attachments: [PDF_FILE] });
   const download = page.waitForEvent('download');
-  await getButton(page, /^Rückgabe/).click();
-  expect(await readFile(await (await download).path())).toEqual(PDF_FILE.bytes);
 
+  await getButton(page, /^Rückgabe/).click();
+
+  expect(await readFile(await (await download).path())).toEqual(PDF_FILE.bytes);
+});
+
+test('a PDF that was queued offline is sent after a restart', async ({ page, context }) => {
+  const workspace = await openEmailConversation(page);
   await context.setOffline(true);
   await attachFile(page, 'Files', PDF_FILE);
   await getButton(page, 'Send').click();
   await expect(getTimeline(page).getByText('Queued')).toBeVisible();
+
   await page.goto('about:blank');
   await context.setOffline(false);
   await page.goto('/');

@@ -5,11 +5,8 @@ import { routeMessage } from '../support/backend/inbound';
 import { listContacts } from '../support/backend/records';
 import { createTestWorkspace } from '../support/backend/workspaces';
 import { CUSTOMER_EMAIL, CUSTOMER_NUMBER } from '../support/customers';
-import { signIn } from '../support/e2e/app';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton, signIn } from '../support/e2e/app';
+import { getTimeline } from '../support/e2e/conversation';
 
 function fillField(page: Page, name: string, text: string) {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
@@ -85,7 +82,7 @@ test('a merge shows WhatsApp and e-mail in one timeline', async ({ page }) => {
   await getButton(page, 'Merge contacts').click();
   await getButton(page, /on WhatsApp$/).click();
 
-  const timeline = page.getByLabel('Timeline');
+  const timeline = getTimeline(page);
   await expect(timeline.getByText('Is size 39 in stock?')).toBeVisible();
   await expect(timeline.getByText('Please send the invoice.')).toBeVisible();
   await getButton(page, 'Back').click();

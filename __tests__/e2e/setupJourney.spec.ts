@@ -1,42 +1,21 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { buildMailAccount } from '@/dev/seed/connectEmailChannel';
 import { createMailbox, listSentMails } from '@/dev/simulators/mail/mailSimulatorClient';
-import type { WhatsappAccount } from '@/dev/simulators/whatsapp/controlContracts';
 import { whatsappSimulator } from '@/dev/simulators/whatsapp/whatsappSimulator';
 
 import { createUniqueEmail } from '../support/backend/accounts';
 import { CUSTOMER_NUMBER } from '../support/customers';
+import { sendReply } from '../support/e2e/conversation';
 import { submitEmailSetup } from '../support/e2e/emailSetup';
 import { createAccount } from '../support/e2e/signUp';
-
-test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
-
-async function copyValue(page: Page, buttonName: string) {
-  await page.getByRole('button', { name: buttonName }).click();
-  return page.evaluate(() => navigator.clipboard.readText());
-}
-
-async function connectWhatsapp(page: Page, account: WhatsappAccount) {
-  await page.getByRole('button', { name: 'Connect WhatsApp' }).click();
-  await page.getByLabel('Phone number ID').fill(account.phoneNumberId);
-  await page.getByLabel('WhatsApp Business account ID').fill(account.accountId);
-  await page.getByLabel('App secret').fill(account.appSecret);
-  await page.getByLabel('Access token').fill(account.accessToken);
-  await page.getByRole('button', { name: 'Test and connect' }).click();
-  await whatsappSimulator.verifyWebhook(account, {
-    callbackUrl: await copyValue(page, 'Copy callback URL'),
-    verifyToken: await copyValue(page, 'Copy verify token'),
-  });
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
-}
+import { completeWhatsappSetup } from '../support/e2e/whatsappSetup';
 
 test('a shop signs up, connects its channels and invites an agent, who answers a customer', async ({
   page,
   browser,
 }) => {
   test.slow();
-  const whatsappAccount = await whatsappSimulator.registerAccount();
   const mailAccount = buildMailAccount(await createMailbox());
   const agentEmail = createUniqueEmail();
 
@@ -50,8 +29,13 @@ test('a shop signs up, connects its channels and invites an agent, who answers a
     await expect(page.getByText('0 of 3 channels connected')).toBeVisible();
   });
 
-  await test.step('the owner connects WhatsApp and e-mail', async () => {
-    await connectWhatsapp(page, whatsappAccount);
+  const whatsappAccount = await test.step('the owner connects WhatsApp', async () => {
+    await page.getByRole('button', { name: 'Connect WhatsApp' }).click();
+    return completeWhatsappSetup(page);
+  });
+
+  await test.step('the owner connects e-mail', async () => {
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
     await submitEmailSetup(page, mailAccount);
     await expect(page.getByText('2 of 3 channels connected')).toBeVisible();
   });
@@ -85,8 +69,7 @@ test('a shop signs up, connects its channels and invites an agent, who answers a
       text: question,
     });
     await agentPage.getByText(question).click();
-    await agentPage.getByRole('textbox', { name: 'Reply' }).fill('Yes, it ships today.');
-    await agentPage.getByRole('button', { name: 'Send', exact: true }).click();
+    await sendReply(agentPage, 'Yes, it ships today.');
     await expect
       .poll(() => whatsappSimulator.listSentMessages(whatsappAccount))
       .toMatchObject([{ text: 'Yes, it ships today.' }]);

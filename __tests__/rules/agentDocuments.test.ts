@@ -7,18 +7,12 @@ import { getAgentPath, getWorkspacePath } from '@/domain/paths';
 import {
   addUpdatedAt,
   ALL_OWNERS,
-  createRulesFixture,
   isAllowed,
   MEMBERS,
-  type RulesFixture,
+  setUpRulesFixture,
 } from '../support/rules/rulesFixture';
 
-let rules: RulesFixture;
-
-beforeAll(async () => {
-  rules = await createRulesFixture();
-});
-afterAll(() => rules.cleanUp());
+const rules = setUpRulesFixture();
 
 describe('an agent record', () => {
   const createUpdate =

@@ -1,18 +1,8 @@
 import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
 
-import {
-  addUpdatedAt,
-  createRulesFixture,
-  MEMBERS,
-  type RulesFixture,
-} from '../support/rules/rulesFixture';
+import { addUpdatedAt, MEMBERS, setUpRulesFixture } from '../support/rules/rulesFixture';
 
-let rules: RulesFixture;
-
-beforeAll(async () => {
-  rules = await createRulesFixture();
-});
-afterAll(() => rules.cleanUp());
+const rules = setUpRulesFixture();
 
 describe.each([
   ['workspaces/{id}/channels', MEMBERS, MEMBERS],

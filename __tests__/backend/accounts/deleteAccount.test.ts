@@ -63,9 +63,7 @@ it('refuses the token of an account that is already deleted', async () => {
   const user = await createTestUser();
   await requestDeletion(user);
 
-  await expect(
-    callFunction(deleteAccount, user, { isWorkspaceDeletionConfirmed: false }),
-  ).rejects.toMatchObject(buildRefusal('unauthenticated'));
+  await expect(requestDeletion(user)).rejects.toMatchObject(buildRefusal('unauthenticated'));
 });
 
 it.each(['active', 'canceled'] as const)(
@@ -140,29 +138,49 @@ it("deletes the only member's workspace with its data, invites and phone number"
   expect((await phoneNumber.get()).exists).toBe(false);
 });
 
-it('stops the channels before deleting, and deletes what a running import writes', async () => {
-  const workspace = await createSoloWorkspace();
-  const reference = getWorkspaces().doc(workspace.id);
-  await connectEmailChannel(workspace.id);
-  await reference.collection('attachments').add({});
-  let channelDocuments;
-  const spy = jest.spyOn(firestore, 'recursiveDelete').mockImplementation(async (collection) => {
-    if (collection.id !== 'attachments') {
-      return;
-    }
-    spy.mockRestore();
-    channelDocuments = [
-      ...(await listDocuments(reference.collection('channelSecrets'))),
-      ...(await listDocuments(reference.collection('mailboxes'))),
-    ];
-    await firestore.recursiveDelete(collection);
+describe('during the deletion of a workspace with a mailbox', () => {
+  let workspace;
+  let reference;
+
+  beforeEach(async () => {
+    workspace = await createSoloWorkspace();
+    reference = getWorkspaces().doc(workspace.id);
+    await connectEmailChannel(workspace.id);
     await reference.collection('attachments').add({});
   });
+  afterEach(() => jest.restoreAllMocks());
 
-  await requestDeletion(workspace.admin, { isConfirmed: true });
+  function runAfterAttachmentDeletion(operation: () => Promise<unknown>) {
+    const spy = jest.spyOn(firestore, 'recursiveDelete').mockImplementation(async (collection) => {
+      if (collection.id === 'attachments') {
+        spy.mockRestore();
+        await firestore.recursiveDelete(collection);
+        await operation();
+      }
+    });
+  }
 
-  expect(channelDocuments).toEqual([]);
-  expect(await reference.listCollections()).toEqual([]);
+  it('the channels stop before the data is deleted', async () => {
+    let channelDocuments;
+    runAfterAttachmentDeletion(async () => {
+      channelDocuments = [
+        ...(await listDocuments(reference.collection('channelSecrets'))),
+        ...(await listDocuments(reference.collection('mailboxes'))),
+      ];
+    });
+
+    await requestDeletion(workspace.admin, { isConfirmed: true });
+
+    expect(channelDocuments).toEqual([]);
+  });
+
+  it('a document that a running import writes is deleted too', async () => {
+    runAfterAttachmentDeletion(() => reference.collection('attachments').add({}));
+
+    await requestDeletion(workspace.admin, { isConfirmed: true });
+
+    expect(await reference.listCollections()).toEqual([]);
+  });
 });
 
 it('lets the last admin behind a closed gate delete the workspace, and keeps other accounts', async () => {

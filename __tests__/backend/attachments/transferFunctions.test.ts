@@ -5,12 +5,8 @@ import sharp from 'sharp';
 import { MAX_ATTACHMENT_BYTES } from '@/domain/models/attachment';
 import { getAgents, getWorkspaces } from '@/functions/src/core/collections';
 
-import {
-  fetchIdToken,
-  readBytes,
-  requestDownload,
-  requestUpload,
-} from '../../support/backend/attachments';
+import { fetchIdToken } from '../../support/backend/accounts';
+import { readBytes, requestDownload, requestUpload } from '../../support/backend/attachments';
 import { createTestWorkspace } from '../../support/backend/workspaces';
 import { createTestImage } from '../../support/mediaFiles';
 

@@ -16,7 +16,7 @@ async function postBody(body: string, secret = FUNCTION_SECRETS.CALL_EVENT_SECRE
   return (await fetch(CALL_WEBHOOK_URL, { method: 'POST', headers, body })).status;
 }
 
-it('stores a call that the customer gives up on as missed', async () => {
+it('stores a call as missed when the customer hangs up before an answer', async () => {
   const workspace = await createPhoneWorkspace();
   const { shopNumber } = workspace;
 

@@ -111,18 +111,22 @@ describe('an answered call', () => {
     ]);
   });
 
-  it('ends the wait and assigns an unassigned conversation', async () => {
+  it("ends the customer's wait", async () => {
     await routeMessage(workspace);
 
     await deliverCall(workspace, { agentId: workspace.agent.id, durationSec: 5 });
 
     expect(await listConversations(workspace)).toMatchObject([
-      {
-        firstUnansweredAt: null,
-        assigneeId: workspace.agent.id,
-        lastEntry: { kind: 'call_answered' },
-      },
+      { firstUnansweredAt: null, lastEntry: { kind: 'call_answered' } },
     ]);
+  });
+
+  it('assigns an unassigned conversation to the agent who answered', async () => {
+    await routeMessage(workspace);
+
+    await deliverCall(workspace, { agentId: workspace.agent.id, durationSec: 5 });
+
+    expect(await listConversations(workspace)).toMatchObject([{ assigneeId: workspace.agent.id }]);
   });
 
   it('leaves a newer message waiting when it is reported late', async () => {

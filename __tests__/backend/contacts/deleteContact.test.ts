@@ -1,13 +1,15 @@
-import { createDuplicateContacts, queueReply, startSecondConversation } from './conversationSteps';
 import { buildRefusal } from '../../support/backend/callables';
 import {
+  createDuplicateContacts,
   deleteContact,
   findOwnerId,
   getContact,
   mergeContacts,
 } from '../../support/backend/contacts';
+import { startSecondConversation } from '../../support/backend/conversations';
 import { routeMessage } from '../../support/backend/inbound';
 import { listConversations } from '../../support/backend/records';
+import { queueReply } from '../../support/backend/replies';
 import { createTestWorkspace } from '../../support/backend/workspaces';
 import { CUSTOMER_NUMBER } from '../../support/customers';
 

@@ -2,15 +2,16 @@ import { MAX_TAG_COUNT } from '@/domain/callables/contacts';
 import { isWhatsappWindowOpen } from '@/domain/rules/whatsappWindow';
 import { applyStatusUpdate } from '@/functions/src/messages/applyStatusUpdate';
 
-import { createDuplicateContacts, queueReply, startSecondConversation } from './conversationSteps';
 import { buildRefusal } from '../../support/backend/callables';
 import {
   createContact,
+  createDuplicateContacts,
   deleteContact,
   findOwnerId,
   getContact,
   mergeContacts,
 } from '../../support/backend/contacts';
+import { startSecondConversation } from '../../support/backend/conversations';
 import { routeMessage } from '../../support/backend/inbound';
 import {
   getConversation,
@@ -18,6 +19,7 @@ import {
   listConversations,
   listMessages,
 } from '../../support/backend/records';
+import { queueReply } from '../../support/backend/replies';
 import { createTestWorkspace } from '../../support/backend/workspaces';
 import { CUSTOMER_EMAIL, CUSTOMER_NUMBER } from '../../support/customers';
 

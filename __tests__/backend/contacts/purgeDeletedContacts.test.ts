@@ -12,12 +12,17 @@ import {
 import { getContacts, getConversations, getMessages } from '@/functions/src/core/collections';
 import { firestore } from '@/functions/src/core/firebaseAdmin';
 
-import { createDuplicateContacts, queueReply } from './conversationSteps';
 import { callFunction } from '../../support/backend/callables';
 import { buildLogCallRequest } from '../../support/backend/calls';
-import { deleteContact, findOwnerId, mergeContacts } from '../../support/backend/contacts';
+import {
+  createDuplicateContacts,
+  deleteContact,
+  findOwnerId,
+  mergeContacts,
+} from '../../support/backend/contacts';
 import { routeMessage } from '../../support/backend/inbound';
 import { listContacts, listMessages } from '../../support/backend/records';
+import { queueReply } from '../../support/backend/replies';
 import { createTestWorkspace } from '../../support/backend/workspaces';
 import { CUSTOMER_EMAIL } from '../../support/customers';
 

@@ -27,21 +27,35 @@ it('stays connected after one IMAP timeout, and releases the lease', async () =>
   expect(await getEmailChannel(workspace)).toMatchObject(CONNECTED);
 });
 
-it.each([
+describe.each([
   ['imap_unreachable', { imapFault: 'unavailable' }],
   ['imap_authentication_failed', { password: 'changed' }],
-] as const)('reports %s only once it persists, and recovers', async (lastError, fault) => {
-  const workspace = await createEmailWorkspace();
-  await updateMailbox(workspace.address, fault);
-  await pollRepeatedly(workspace, PERSISTENT_FAILURE_COUNTS[lastError] - 1);
-  expect(await getEmailChannel(workspace)).toMatchObject(CONNECTED);
+] as const)('%s', (lastError, fault) => {
+  const persistentCount = PERSISTENT_FAILURE_COUNTS[lastError];
+  let workspace;
 
-  await pollMailbox(workspace.id);
-  expect(await getEmailChannel(workspace)).toMatchObject({ state: 'error', lastError });
+  beforeEach(async () => {
+    workspace = await createEmailWorkspace();
+    await updateMailbox(workspace.address, fault);
+  });
 
-  await updateMailbox(workspace.address, { imapFault: null, password: workspace.account.password });
-  await pollMailbox(workspace.id);
-  expect(await getEmailChannel(workspace)).toMatchObject(CONNECTED);
+  it(`is not reported before ${persistentCount} failed polls`, async () => {
+    await pollRepeatedly(workspace, persistentCount - 1);
+
+    expect(await getEmailChannel(workspace)).toMatchObject(CONNECTED);
+  });
+
+  it(`is reported from ${persistentCount} failed polls until a successful one`, async () => {
+    await pollRepeatedly(workspace, persistentCount);
+    expect(await getEmailChannel(workspace)).toMatchObject({ state: 'error', lastError });
+
+    await updateMailbox(workspace.address, {
+      imapFault: null,
+      password: workspace.account.password,
+    });
+    await pollMailbox(workspace.id);
+    expect(await getEmailChannel(workspace)).toMatchObject(CONNECTED);
+  });
 });
 
 it('does not add up failures that have a successful poll between them', async () => {

@@ -1,9 +1,7 @@
-import { composeReport } from '@/dev/simulators/mail/deliverReport';
+import { composeReport } from '@/dev/simulators/mail/composeReport';
 import { resetUidValidity } from '@/dev/simulators/mail/mailSimulatorClient';
 import { pollMailbox } from '@/functions/src/channels/email/polling/pollMailbox';
-import { retryMessage } from '@/functions/src/messages/retryMessage';
 
-import { callFunction } from '../../support/backend/callables';
 import {
   createAnsweredEmail,
   deleteTestMailboxes,
@@ -11,6 +9,7 @@ import {
   sendEmailReply,
 } from '../../support/backend/email';
 import { listContacts, listMessages } from '../../support/backend/records';
+import { retryReply } from '../../support/backend/replies';
 import { CUSTOMER_EMAIL } from '../../support/customers';
 import { buildMime } from '../../support/mime';
 
@@ -42,11 +41,7 @@ it.each([
 it('ignores a second bounce of the attempt before a retry', async () => {
   const { workspace, message, mail } = await createAnsweredEmail();
   await receiveRawEmails(workspace, composeReport(mail, 'failed'));
-  await callFunction(retryMessage, workspace.agent, {
-    conversationId: message.conversationId,
-    messageId: message.id,
-    failedAttemptNumber: 1,
-  });
+  await retryReply(workspace, message);
 
   await receiveRawEmails(workspace, composeReport(mail, 'failed'));
 

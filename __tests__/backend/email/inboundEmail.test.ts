@@ -1,5 +1,3 @@
-import sharp from 'sharp';
-
 import { listSentMails } from '@/dev/simulators/mail/mailSimulatorClient';
 import { MAX_ATTACHMENT_BYTES } from '@/domain/models/attachment';
 import { attachmentStore } from '@/functions/src/attachments/firestoreAttachmentStore';
@@ -17,6 +15,7 @@ import {
 } from '../../support/backend/email';
 import { listContacts, listConversations, listMessages } from '../../support/backend/records';
 import { CUSTOMER_EMAIL } from '../../support/customers';
+import { createTestImage } from '../../support/mediaFiles';
 import { buildMime } from '../../support/mime';
 
 afterEach(deleteTestMailboxes);
@@ -39,17 +38,24 @@ it('creates a contact and an open conversation for an unknown address', async ()
   ]);
 });
 
-it("routes mails from the shop's own address by Reply-To, and replies there", async () => {
+it("routes mails from the shop's own address by Reply-To", async () => {
   const workspace = await createEmailWorkspace();
+
   await receiveEmail(workspace, { from: workspace.address, replyTo: CUSTOMER_EMAIL });
   await receiveEmail(workspace, { from: workspace.address, replyTo: 'lena@example.test' });
-
-  await sendEmailReply(workspace);
 
   expect(await listContacts(workspace)).toMatchObject([
     { name: CUSTOMER_EMAIL },
     { name: 'lena@example.test' },
   ]);
+});
+
+it('sends a reply to the Reply-To address', async () => {
+  const workspace = await createEmailWorkspace();
+  await receiveEmail(workspace, { from: workspace.address, replyTo: 'lena@example.test' });
+
+  await sendEmailReply(workspace);
+
   expect(await listSentMails(workspace.address)).toMatchObject([
     { recipients: ['lena@example.test'] },
   ]);
@@ -104,8 +110,7 @@ it('shows an auto-reply as automatic without reopening, unread count or push', a
 
 it('stores an inline image with a thumbnail and its original bytes', async () => {
   const workspace = await createEmailWorkspace();
-  const canvas = { width: 40, height: 30, channels: 3, background: 'green' } as const;
-  const bytes = await sharp({ create: canvas }).jpeg().toBuffer();
+  const bytes = await createTestImage(40, 30);
 
   await receiveEmail(workspace, {
     html: '<p>Damaged</p><img src="cid:parcel">',

@@ -21,7 +21,7 @@ import {
   deleteTestMailboxes,
   receiveRawEmails,
 } from '../../support/backend/email';
-import { listMessages } from '../../support/backend/records';
+import { listBodies } from '../../support/backend/records';
 import { buildMime, buildMimePart, buildMultipart } from '../../support/mime';
 
 const SESSION_TIMEOUT_MS = 30_000;
@@ -44,7 +44,7 @@ function buildPaddedMail(text: string, paddingBytes: number) {
 }
 
 async function listSortedBodies() {
-  return (await listMessages(workspace)).map((message) => message.body).sort();
+  return (await listBodies(workspace)).sort();
 }
 
 it('ends a poll after the download during which stopAt passed', async () => {

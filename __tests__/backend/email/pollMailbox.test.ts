@@ -24,20 +24,17 @@ import {
   createEmailWorkspace,
   deleteTestMailboxes,
   getEmailChannel,
+  pollRepeatedly,
   receiveEmail,
   receiveRawEmails,
 } from '../../support/backend/email';
-import { listConversations, listMessages } from '../../support/backend/records';
+import { listBodies, listConversations, listMessages } from '../../support/backend/records';
 import { createTestWorkspace } from '../../support/backend/workspaces';
 import { CUSTOMER_EMAIL } from '../../support/customers';
 import { buildMime } from '../../support/mime';
 import { waitUntil } from '../../support/waitUntil';
 
 afterEach(deleteTestMailboxes);
-
-async function listBodies(workspace: { id: string }) {
-  return (await listMessages(workspace)).map((message) => message.body);
-}
 
 async function deliverNumberedMails(address: string, mailCount: number, senderCount: number) {
   for (let index = 0; index < mailCount; index += 1) {
@@ -132,7 +129,7 @@ it('stores each mail once and in order when polls overlap', async () => {
   expect(await listConversations(workspace)).toMatchObject([{ unreadCount: 4 }]);
 });
 
-it('skips a leased mailbox until the lease of a poll that died has expired', async () => {
+it('skips a leased mailbox until the lease of a crashed poll has expired', async () => {
   const workspace = await createEmailWorkspace();
   await acquireLease(workspace.id, 60_000);
   await receiveEmail(workspace);
@@ -161,9 +158,7 @@ it('imports the other mails and stays connected while one mail ends every connec
   const workspace = await createEmailWorkspace();
   await deliverNumberedMails(workspace.address, 3, 1);
   await updateMailbox(workspace.address, { damagedUids: [2] });
-  for (let index = 0; index < PERSISTENT_FAILURE_COUNTS.imap_unreachable; index += 1) {
-    await pollMailbox(workspace.id);
-  }
+  await pollRepeatedly(workspace, PERSISTENT_FAILURE_COUNTS.imap_unreachable);
 
   await receiveEmail(workspace, { text: '3' });
 

@@ -138,7 +138,7 @@ describe('gateway', () => {
     expect((await Promise.all(tokens.map(listPushTexts))).flat()).toHaveLength(101);
   });
 
-  it('deletes dead tokens of both platforms, and keeps the others', async () => {
+  it('deletes unregistered tokens of both platforms, and keeps the others', async () => {
     const fixture = await createPushFixture();
     const validToken = await registerDevice(fixture.agent);
     await pushSimulator.unregisterToken(fixture.adminToken);

@@ -2,8 +2,10 @@ import { listSentMails } from '@/dev/simulators/mail/mailSimulatorClient';
 import { inviteAgent } from '@/functions/src/team';
 
 import { callFunction } from '../../support/backend/callables';
-import { createEmailWorkspace } from '../../support/backend/email';
+import { createEmailWorkspace, deleteTestMailboxes } from '../../support/backend/email';
 import { createTestWorkspace } from '../../support/backend/workspaces';
+
+afterEach(deleteTestMailboxes);
 
 const REQUEST = { email: 'lena@example.test', role: 'agent' };
 

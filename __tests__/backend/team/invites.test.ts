@@ -86,12 +86,22 @@ describe('accepting', () => {
     expect(await submitCode(user, code)).toEqual({});
   });
 
-  it('refuses the used code of a removed agent, and accepts a new one', async () => {
+  async function createRemovedAgent() {
     const { user, code } = await createInvitedUser(workspace);
     await submitCode(user, code);
     await callFunction(removeAgent, workspace.admin, { agentId: user.id });
+    return { user, code };
+  }
+
+  it('refuses the used code of a removed agent', async () => {
+    const { user, code } = await createRemovedAgent();
 
     await expect(submitCode(user, code)).rejects.toMatchObject(buildRefusal('invite_used'));
+  });
+
+  it('reactivates a removed agent who has a new code', async () => {
+    const { user } = await createRemovedAgent();
+
     await submitCode(user, (await inviteAddress(user.email)).code);
 
     expect(await getAgent(user)).toMatchObject({ active: true });

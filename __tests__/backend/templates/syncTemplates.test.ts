@@ -3,6 +3,7 @@ import { getTemplates } from '@/functions/src/core/collections';
 import { refreshTemplates } from '@/functions/src/templates/syncTemplates';
 
 import { routeMessage } from '../../support/backend/inbound';
+import { retryReply } from '../../support/backend/replies';
 import {
   listTemplates,
   reviewNewestTemplate,
@@ -12,7 +13,6 @@ import {
 import {
   createWhatsappWorkspace,
   getWhatsappChannel,
-  retryReply,
   sendWhatsappReply,
 } from '../../support/backend/whatsapp';
 

@@ -2,9 +2,9 @@ import { subHours } from 'date-fns/subHours';
 
 import { isWhatsappWindowOpen } from '@/domain/rules/whatsappWindow';
 
+import { closeFirstConversation } from '../../support/backend/conversations';
 import { listContacts, listConversations, listMessages } from '../../support/backend/records';
 import {
-  closeFirstConversation,
   createWhatsappWorkspace,
   receiveWhatsapp,
   sendWhatsappReply,
@@ -25,13 +25,20 @@ describe('reaction', () => {
     return receiveWhatsapp(workspace, { reaction: { providerMessageId, emoji }, sentAt });
   }
 
-  it('is shown on its target, and is gone after its removal', async () => {
+  it('is stored on its target', async () => {
     const { providerMessageId } = await receiveWhatsapp(workspace);
 
     await sendReaction(providerMessageId, '👍');
+
     expect(await listMessages(workspace)).toMatchObject([{ reaction: { emoji: '👍' } }]);
+  });
+
+  it('is cleared by its removal', async () => {
+    const { providerMessageId } = await receiveWhatsapp(workspace);
+    await sendReaction(providerMessageId, '👍');
 
     await sendReaction(providerMessageId, '');
+
     expect(await listMessages(workspace)).toMatchObject([{ reaction: { emoji: '' } }]);
   });
 
@@ -57,7 +64,7 @@ describe('reaction', () => {
     expect(isWhatsappWindowOpen(conversation, CUSTOMER_NUMBER, Date.now())).toBe(true);
   });
 
-  it('becomes a line of its own when its target is not stored', async () => {
+  it('becomes a notice when its target is not stored', async () => {
     await sendReaction('wamid.unknown', '👍');
 
     expect(await listMessages(workspace)).toMatchObject([

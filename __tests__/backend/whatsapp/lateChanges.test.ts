@@ -1,18 +1,18 @@
 import { subDays } from 'date-fns/subDays';
 
 import { whatsappSimulator } from '@/dev/simulators/whatsapp/whatsappSimulator';
-import { changeConversationStatus } from '@/functions/src/conversations';
 import { removeAgent } from '@/functions/src/team';
 
 import { callFunction } from '../../support/backend/callables';
 import { deleteContact } from '../../support/backend/contacts';
+import { changeStatus } from '../../support/backend/conversations';
 import { routeMessage } from '../../support/backend/inbound';
 import { getConversation } from '../../support/backend/records';
+import { retryReply } from '../../support/backend/replies';
 import {
   createWhatsappWorkspace,
   getWhatsappChannel,
   postWebhookItems,
-  retryReply,
   sendWhatsappReply,
 } from '../../support/backend/whatsapp';
 
@@ -25,12 +25,6 @@ beforeEach(async () => {
 async function sendFailedReply() {
   await whatsappSimulator.injectFault(workspace.account, { errorCode: 131026 });
   return sendWhatsappReply(workspace);
-}
-
-async function changeStatus(conversationId, status) {
-  const { lastUnreadEntryId: lastSeenEntryId } = await getConversation(workspace, conversationId);
-  const request = { conversationId, status, lastSeenEntryId };
-  await callFunction(changeConversationStatus, workspace.agent, request);
 }
 
 function reportFailure({ providerMessageId }) {
@@ -59,12 +53,12 @@ it('sends a reply to a user id after the number has become known', async () => {
 
 it('keeps the window open when an older conversation is reopened', async () => {
   const older = await routeMessage(workspace, { sentAt: subDays(Date.now(), 3).getTime() });
-  await changeStatus(older.conversationId, 'closed');
+  await changeStatus(workspace, older.conversationId, 'closed');
   const newer = await sendWhatsappReply(workspace, { conversationId: `${older.contactId}_2` });
   await routeMessage(workspace);
-  await changeStatus(newer.conversationId, 'closed');
+  await changeStatus(workspace, newer.conversationId, 'closed');
 
-  await changeStatus(older.conversationId, 'open');
+  await changeStatus(workspace, older.conversationId, 'open');
 
   expect(await sendWhatsappReply(workspace)).toMatchObject({
     conversationId: older.conversationId,

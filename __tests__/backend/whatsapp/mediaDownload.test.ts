@@ -90,7 +90,7 @@ it('finishes a failed download in the scheduled job', async () => {
   expect((await jobReference.get()).exists).toBe(false);
 });
 
-it('gives up a download that still fails after seven days', async () => {
+it('marks a file unavailable when its download still fails after seven days', async () => {
   const jobReference = await receiveDocumentWithFailedDownload();
   await whatsappSimulator.injectFault(workspace.account, { endpoint: 'media', errorCode: 2 });
   await jobReference.update({ nextAttemptAt: 0, createdAt: subDays(Date.now(), 8).getTime() });

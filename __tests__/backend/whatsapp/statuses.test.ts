@@ -5,15 +5,14 @@ import { recoverChannel } from '@/functions/src/channels/whatsapp/recoverWhatsap
 import { getMessages } from '@/functions/src/core/collections';
 import { failStalledSends } from '@/functions/src/messages/recoverStalledSends';
 
+import { closeFirstConversation } from '../../support/backend/conversations';
 import { routeMessage } from '../../support/backend/inbound';
 import { listConversations } from '../../support/backend/records';
+import { reloadMessage, retryReply } from '../../support/backend/replies';
 import {
-  closeFirstConversation,
   createWhatsappWorkspace,
   getWhatsappChannel,
   postWebhookItems,
-  reloadMessage,
-  retryReply,
   sendWhatsappReply,
 } from '../../support/backend/whatsapp';
 

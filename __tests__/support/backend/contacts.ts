@@ -8,7 +8,8 @@ import { getContacts } from '@/functions/src/core/collections';
 import { findIdentityOwners } from '@/functions/src/routing/identityIndex';
 
 import { callFunction } from './callables';
-import type { TestWorkspace } from './workspaces';
+import { routeMessage } from './inbound';
+import { createTestWorkspace, type TestWorkspace } from './workspaces';
 
 export async function getContact(workspace: { id: string }, contactId: string) {
   return (await getContacts(workspace.id).doc(contactId).get()).data();
@@ -59,4 +60,12 @@ export function mergeContacts(
 
 export function deleteContact(workspace: TestWorkspace, contactId: string) {
   return callFunction(contactFunctions.deleteContact, workspace.agent, { contactId });
+}
+
+/** One customer who wrote by WhatsApp and then by e-mail, and so has two contacts. */
+export async function createDuplicateContacts() {
+  const workspace = await createTestWorkspace();
+  const whatsapp = await routeMessage(workspace, { body: 'By WhatsApp' });
+  const email = await routeMessage(workspace, { channel: 'email', body: 'By e-mail' });
+  return { workspace, whatsapp, email };
 }

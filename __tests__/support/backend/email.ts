@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { connectEmailChannel } from '@/dev/seed/connectEmailChannel';
 import {
   deliverMail,
@@ -7,16 +5,14 @@ import {
   listSentMails,
   type CustomerMail,
 } from '@/dev/simulators/mail/mailSimulatorClient';
-import type { SendMessageRequest } from '@/domain/callables/messages';
 import type { Workspace } from '@/domain/models/workspace';
 import { getMailboxReference } from '@/functions/src/channels/email/polling/mailboxState';
 import { pollMailbox } from '@/functions/src/channels/email/polling/pollMailbox';
 import { getChannels } from '@/functions/src/core/collections';
-import { sendMessage } from '@/functions/src/messages/sendMessage';
 
 import { CUSTOMER_EMAIL } from '../customers';
-import { callFunction } from './callables';
 import { listContacts } from './records';
+import { sendReply } from './replies';
 import { createTestWorkspace } from './workspaces';
 
 const workspaceIds: string[] = [];
@@ -42,10 +38,15 @@ export async function getEmailChannel(workspace: { id: string }) {
   return (await getChannels(workspace.id).doc('email').get()).data();
 }
 
+/** Returns the mail's Message-ID. */
+export function deliverCustomerMail(workspace: { address: string }, mail: Partial<CustomerMail>) {
+  const defaults = { from: CUSTOMER_EMAIL, subject: 'Order 10517', text: 'Where is my order?' };
+  return deliverMail(workspace.address, { ...defaults, ...mail });
+}
+
 /** Delivers a mail from the customer, polls, and returns its Message-ID. */
 export async function receiveEmail(workspace: EmailWorkspace, mail: Partial<CustomerMail> = {}) {
-  const defaults = { from: CUSTOMER_EMAIL, subject: 'Order 10517', text: 'Where is my order?' };
-  const messageId = await deliverMail(workspace.address, { ...defaults, ...mail });
+  const messageId = await deliverCustomerMail(workspace, mail);
   await pollMailbox(workspace.id);
   return messageId;
 }
@@ -58,24 +59,9 @@ export async function receiveRawEmails(workspace: EmailWorkspace, ...sources: st
   await pollMailbox(workspace.id);
 }
 
-/** Answers the workspace's newest contact, and returns the stored message. */
-export async function sendEmailReply(
-  workspace: EmailWorkspace,
-  request: Partial<SendMessageRequest> = {},
-) {
-  const contact = (await listContacts(workspace)).at(-1);
-  const response = await callFunction(sendMessage, workspace.agent, {
-    messageId: randomUUID(),
-    contactId: contact.id,
-    conversationId: contact.conversationId,
-    recipient: { channel: 'email', address: contact.identities[0].address },
-    body: 'It ships today.',
-    subject: 'Re: Order 10517',
-    attachmentIds: [],
-    template: null,
-    ...request,
-  });
-  return response.message;
+/** Answers the workspace's newest contact. */
+export async function sendEmailReply(workspace: EmailWorkspace, fields = {}) {
+  return sendReply(workspace, (await listContacts(workspace)).at(-1), fields);
 }
 
 /** A workspace in which the customer wrote and an agent answered with `message`, sent as `mail`. */

@@ -13,3 +13,7 @@ export async function signIn(page: Page, agent: { email: string }) {
   await submitSignIn(page, agent.email);
   await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
 }
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}

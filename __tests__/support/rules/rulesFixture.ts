@@ -12,20 +12,24 @@ import type { Workspace } from '@/domain/models/workspace';
 import { getAgentPath, getWorkspacePath } from '@/domain/paths';
 
 /** The documents that a request addresses lie in `workspaceId` and belong to `ownerId`. */
-export interface Target {
+interface Target {
   workspaceId: string;
   ownerId: string;
   /** Unique for each request. */
   id: string;
 }
 
-export type Request = (firestore: Firestore, target: Target) => Promise<unknown>;
+type Request = (firestore: Firestore, target: Target) => Promise<unknown>;
 
 /** The documents, by path, that the server stores before a request. */
-export type Arrangement = (target: Target) => Record<string, object>;
+type Arrangement = (target: Target) => Record<string, object>;
 
 export const MEMBERS = ['agent', 'admin', 'owner'];
 export const ALL_OWNERS = ['removed owner', 'owner', 'owner behind a closed gate'];
+
+export function getConversationPath({ workspaceId, id }: Target) {
+  return getWorkspacePath(workspaceId, 'conversations', id);
+}
 
 export function addUpdatedAt(data: object) {
   return { updatedAt: serverTimestamp(), ...data };
@@ -47,7 +51,7 @@ export async function isAllowed(request: Promise<unknown>) {
  * One caller of each kind, in an emulator project of its own. The removed agent and the one behind
  * the closed gate are admins and own the target, so only their removal or the gate can refuse them.
  */
-export async function createRulesFixture() {
+async function createRulesFixture() {
   setLogLevel('silent');
   const environment = await initializeTestEnvironment({
     projectId: `demo-rules-${randomUUID()}`,
@@ -117,4 +121,12 @@ export async function createRulesFixture() {
   };
 }
 
-export type RulesFixture = Awaited<ReturnType<typeof createRulesFixture>>;
+/** Registers the hooks of a test file. The returned fixture is usable inside its tests. */
+export function setUpRulesFixture() {
+  const fixture: Partial<Awaited<ReturnType<typeof createRulesFixture>>> = {};
+  beforeAll(async () => {
+    Object.assign(fixture, await createRulesFixture());
+  });
+  afterAll(() => fixture.cleanUp());
+  return fixture;
+}

@@ -1,5 +1,4 @@
 import {
-  applyContactEdit,
   EMPTY_CONTACT_FIELDS,
   getAdoptableProfileName,
   getContactFields,
@@ -11,12 +10,7 @@ import {
   createContactFormSchema,
 } from '@/lib/contactForm';
 
-import {
-  buildTestContact,
-  EMAIL_IDENTITY,
-  USER_ID_IDENTITY,
-  WHATSAPP_IDENTITY,
-} from '../../support/contacts';
+import { buildTestContact, EMAIL_IDENTITY, USER_ID_IDENTITY } from '../../support/contacts';
 import { CUSTOMER_EMAIL, CUSTOMER_NUMBER } from '../../support/customers';
 
 const formSchema = createContactFormSchema('DE');
@@ -61,25 +55,6 @@ it.each([
   const fields = formSchema.parse(buildNewContactFormValues(searchQuery, 'DE'));
 
   expect(fields).toMatchObject({ name, identities: addresses.map((address) => ({ address })) });
-});
-
-it('renames a contact that is named after a replaced address', () => {
-  const contact = buildTestContact({ name: CUSTOMER_NUMBER, identities: [WHATSAPP_IDENTITY] });
-  const fields = getContactFields(contact);
-
-  const edited = applyContactEdit(contact, fields, { ...fields, identities: [EMAIL_IDENTITY] });
-
-  expect(edited.name).toBe(CUSTOMER_EMAIL);
-});
-
-it("combines the agent's tag changes with those of a colleague", () => {
-  const contact = buildTestContact({ tags: ['removed here', 'added there'] });
-  const initialFields = { ...getContactFields(contact), tags: ['removed here', 'removed there'] };
-  const fields = { ...initialFields, tags: ['removed there', 'added here'] };
-
-  const edited = applyContactEdit(contact, initialFields, fields);
-
-  expect(edited.tags).toEqual(['added here', 'added there']);
 });
 
 it.each([

@@ -1,4 +1,3 @@
-import { buildConversation } from '@/domain/models/conversation';
 import { combineContacts, hasConflictingDetails } from '@/domain/rules/contactMerge';
 import { combineConversations } from '@/domain/rules/conversationMerge';
 
@@ -9,6 +8,7 @@ import {
   WHATSAPP_IDENTITY,
 } from '../../support/contacts';
 import { CUSTOMER_EMAIL, CUSTOMER_NUMBER } from '../../support/customers';
+import { buildTestConversation } from '../../support/records';
 
 describe('combineContacts', () => {
   it.each([
@@ -46,10 +46,6 @@ it.each([
 });
 
 describe('combineConversations', () => {
-  function buildTestConversation(id, fields) {
-    return buildConversation({ id, workspaceId: 'shop', contactId: id, createdAt: 1, ...fields });
-  }
-
   it.each([
     ['open over pending', { status: 'pending' }, { status: 'open' }, { status: 'open' }],
     ['pending over closed', { status: 'closed' }, { status: 'pending' }, { status: 'pending' }],
@@ -87,8 +83,8 @@ describe('combineConversations', () => {
     ],
     ['failed messages', { failedMessageIds: ['reply'] }, {}, { failedMessageIds: ['reply'] }],
   ])('keeps %s, whichever survives', (_, firstFields, secondFields, expected) => {
-    const first = buildTestConversation('first', firstFields);
-    const second = buildTestConversation('second', secondFields);
+    const first = buildTestConversation({ id: 'first', ...firstFields });
+    const second = buildTestConversation({ id: 'second', ...secondFields });
 
     expect(combineConversations(first, second)).toMatchObject(expected);
     expect(combineConversations(second, first)).toMatchObject(expected);

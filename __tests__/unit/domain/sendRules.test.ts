@@ -6,11 +6,11 @@ import {
   type SendContext,
 } from '@/domain/rules/sendValidation';
 
+import { MEGABYTE } from '../../support/attachments';
 import { CUSTOMER_NUMBER } from '../../support/customers';
 import { buildTestContact, EMAIL_RECIPIENT, WHATSAPP_RECIPIENT } from '../../support/records';
 
 const WINDOW_MS = 24 * 60 * 60 * 1000;
-const MEGABYTE = 1024 * 1024;
 
 const WHATSAPP_TEXT: OutboundContent = {
   recipient: WHATSAPP_RECIPIENT,
@@ -58,7 +58,7 @@ describe('findContentError', () => {
       { ...WHATSAPP_TEXT, attachments: [{ mimeType: 'image/jpeg', sizeBytes: 5 * MEGABYTE + 1 }] },
       'attachment_too_large',
     ],
-  ])('checks %s', (_description, content, expectedError) => {
+  ])('returns the expected error, or null, for %s', (_description, content, expectedError) => {
     expect(findContentError(content)).toBe(expectedError);
   });
 });
@@ -69,7 +69,7 @@ describe('findContextError', () => {
     ['free text one millisecond later', WHATSAPP_TEXT, WINDOW_MS + 1, 'window_closed'],
     ['an approved template after the window', TEMPLATE_MESSAGE, WINDOW_MS + 1, null],
     ['an e-mail after the window', EMAIL_TEXT, WINDOW_MS + 1, null],
-  ])('checks %s', (_description, content, now, expectedError) => {
+  ])('returns the expected error, or null, for %s', (_description, content, now, expectedError) => {
     expect(findContextError(content, buildContext({ now }))).toBe(expectedError);
   });
 

@@ -1,4 +1,4 @@
-import { composeReport } from '@/dev/simulators/mail/deliverReport';
+import { composeReport } from '@/dev/simulators/mail/composeReport';
 
 import { CUSTOMER_EMAIL } from '../../support/customers';
 import { buildMime, buildMimePart, buildMultipart } from '../../support/mime';

@@ -36,7 +36,7 @@ export const mailboxChangesSchema = z.object({
   damagedUids: z.array(z.number()).optional(),
 });
 
-export const deliveryOptionsSchema = z.object({
+const deliveryOptionsSchema = z.object({
   /** The arrival time in epoch milliseconds. The default is now. */
   receivedAt: z.number().optional(),
   /** True for a mail that was already read in another client. */

@@ -78,9 +78,3 @@ export async function postCallEvent(event: CallEvent): Promise<void> {
     throw new Error(`callWebhook answered HTTP ${response.status} to event "${event.type}"`);
   }
 }
-
-export async function postFinishedCall(call: FinishedCall): Promise<void> {
-  for (const event of buildCallEvents(call)) {
-    await postCallEvent(event);
-  }
-}

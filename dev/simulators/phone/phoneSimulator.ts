@@ -1,5 +1,5 @@
 import { PhoneClient } from './PhoneClient';
 import { EMULATOR_HOST, getPort } from '../../backend/addresses';
 
-/** Drives live calls from tests and the customer page. `postFinishedCall` in callEvents.ts stores past ones. */
+/** Drives live calls from tests and the customer page. */
 export const phoneSimulator = new PhoneClient(`http://${EMULATOR_HOST}:${getPort('phone')}`);

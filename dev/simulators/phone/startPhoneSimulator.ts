@@ -76,7 +76,7 @@ function sendCallList(registry: CallRegistry, request: Request, response: Respon
   }
 }
 
-/** Stands in for the SIP gateway and the phone network. It carries no audio. */
+/** Simulates the SIP gateway and the phone network. It carries no audio. */
 export async function startPhoneSimulator(): Promise<void> {
   const registry = new CallRegistry().setMaxListeners(0);
   const app = express()

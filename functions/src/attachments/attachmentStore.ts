@@ -10,14 +10,14 @@ import { z } from 'zod';
 
 import { getCollection } from '../core/documents';
 
-export const attachmentRecordSchema = z.object({
+const attachmentRecordSchema = z.object({
   attachment: attachmentSchema,
   /** Null for an upload that no message uses yet. */
   messageId: idSchema.nullable(),
   createdAt: epochMsSchema,
 });
 
-export type AttachmentRecord = z.infer<typeof attachmentRecordSchema>;
+type AttachmentRecord = z.infer<typeof attachmentRecordSchema>;
 
 export interface AttachmentFile {
   id: string;

@@ -8,7 +8,7 @@ const MAX_INPUT_PIXELS = 51_000_000;
 
 const limitDecoding = pLimit(2);
 
-export interface Thumbnail {
+interface Thumbnail {
   bytes: Buffer;
   width: number;
   height: number;

@@ -4,7 +4,7 @@ import { deliverMessage } from './deliverMessage';
 import type { QueueResult } from './queueMessage';
 import { recordReply } from './recordReply';
 
-/** A replay sends nothing, but completes the summary step in case the first call died before it. */
+/** A replay sends nothing, but completes the summary step in case the first call crashed before it. */
 export async function finishAttempt(queueResult: QueueResult, agentId: string): Promise<Message> {
   const message = queueResult.isReplay
     ? queueResult.message

@@ -14,7 +14,7 @@ import { getReceiptReference } from '../routing/receipts';
 const STALL_TIMEOUT_MS = secondsToMilliseconds(SEND_OPTIONS.timeoutSeconds + 10);
 const PAGING = { pageSize: 200, concurrency: 10 };
 
-/** The function may have died after the provider took the message, so it is not sent again. */
+/** The function may have crashed after the provider took the message, so it is not sent again. */
 async function failStalledSend({ id, workspaceId, attemptNumber }: Message): Promise<void> {
   const receipt = await requireDocument(getReceiptReference(workspaceId, 'outbox', id));
   const message = await applyStatusUpdate(workspaceId, receipt.data, {

@@ -14,7 +14,7 @@ interface SendDocumentIds {
   templateId: string | undefined;
 }
 
-export interface SendDocuments {
+interface SendDocuments {
   contact: StoredDocument<Contact>;
   channel: Channel | null;
   template: Template | null;

@@ -14,7 +14,7 @@ export interface EntryLocation {
   storedAt: number;
 }
 
-export interface RoutedEntry {
+interface RoutedEntry {
   /** A `waitEffect` of `request` also reopens the conversation and raises `unreadCount`. */
   summary: SummaryEntry;
   /** Adds the entry's own documents to the routing commit. */

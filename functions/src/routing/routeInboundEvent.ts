@@ -143,7 +143,7 @@ async function storeEvent(workspaceId: string, event: InboundEvent): Promise<Ent
 
 /**
  * Matches the contact, picks the conversation and stores the entry, in one commit and at most once.
- * The summary step also runs on a redelivery, which completes an attempt that died after the commit.
+ * The summary step also runs on a redelivery, which completes an attempt that crashed after the commit.
  */
 export async function routeInboundEvent(
   workspaceId: string,

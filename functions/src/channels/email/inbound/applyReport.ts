@@ -11,7 +11,7 @@ import { truncateText } from '../limits';
 import { findAttemptKey, type AttemptKey } from '../messageIds';
 import type { EmailReport, ParsedEmail, ReportOutcome } from '../parsing/parsedEmail';
 
-/** Mail servers give up after five days at the latest. */
+/** Mail servers stop retrying after five days at the latest. */
 const MAX_BOUNCE_DELAY_DAYS = 6;
 const RECENT_MESSAGE_COUNT = 20;
 const MAX_NOTICE_LENGTH = 1000;

@@ -11,14 +11,14 @@ export const cursorSchema = z.object({
   /** Identifies the server, account and UIDVALIDITY within which the UIDs below are valid. */
   uidScope: z.string(),
   lastUid: z.number(),
-  /** Mails at or below `lastUid` that are not stored yet. Every poll tries them again. */
+  /** Mails at or below `lastUid` that are not stored yet. Every poll retries them. */
   retryUids: z.array(z.number()),
   /** By UID in `retryUids`: how often the connection or the process ended during the mail's import. */
   interruptionCounts: z.record(z.string(), z.number()).default({}),
   /** Set from a change of `uidScope` until the import has caught up. Older mail is skipped. */
   rescanSince: epochMsSchema.nullable(),
   connectedAt: epochMsSchema,
-  /** The start of the latest poll that left no mail behind. */
+  /** The start of the latest poll that imported all mail. */
   caughtUpAt: epochMsSchema,
 });
 

@@ -20,7 +20,7 @@ const mailErrorSchema = z
   })
   .catch({ message: 'Unknown error' });
 
-export type MailError = z.infer<typeof mailErrorSchema>;
+type MailError = z.infer<typeof mailErrorSchema>;
 
 export function parseMailError(error: unknown): MailError {
   return mailErrorSchema.parse(error);

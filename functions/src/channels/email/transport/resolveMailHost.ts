@@ -10,9 +10,9 @@ const ALLOWED_PRIVATE_MAIL_HOSTS = defineString('ALLOWED_PRIVATE_MAIL_HOSTS', {
   description: 'Comma-separated mail hosts that may resolve to a private or loopback address.',
 });
 
-export type HostResolver = (host: string) => Promise<string[]>;
+type HostResolver = (host: string) => Promise<string[]>;
 
-export interface ResolvedHost {
+interface ResolvedHost {
   /** The checked IP address. Connecting to it leaves no second lookup that could answer otherwise. */
   host: string;
   /** The name that the certificate must carry. TLS allows none for an IP address. */

@@ -36,7 +36,7 @@ function findByCode<Result>(table: CodeTable<Result>, errorCode: number): Result
   return table.find(([, errorCodes]) => errorCodes.includes(errorCode))?.[0];
 }
 
-export function findChannelError(errorCode: number): ChannelError | undefined {
+function findChannelError(errorCode: number): ChannelError | undefined {
   const isPermissionCode = errorCode >= 200 && errorCode <= 299;
   return isPermissionCode ? 'whatsapp_permission_missing' : findByCode(CHANNEL_ERRORS, errorCode);
 }

@@ -38,7 +38,7 @@ export class GraphError extends Error {
   }
 }
 
-export interface GraphRequest<T> {
+interface GraphRequest<T> {
   method: 'GET' | 'POST' | 'DELETE';
   pathSegments: string[];
   query?: Record<string, string>;

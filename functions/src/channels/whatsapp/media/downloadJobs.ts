@@ -8,7 +8,7 @@ import { getCollection } from '../../../core/documents';
 
 export const DOWNLOAD_JOBS_COLLECTION = 'mediaDownloads';
 
-/** Exists from a message's routing commit until its file is stored or given up. */
+/** Exists from a message's routing commit until its file is stored or marked unavailable. */
 export const downloadJobSchema = z.object({
   workspaceId: idSchema,
   conversationId: idSchema,

@@ -6,7 +6,7 @@ import type { AttemptReference } from '../callbackData';
 
 export type WhatsappSender = Sender & { channel: 'whatsapp' };
 
-export interface MediaReference {
+interface MediaReference {
   mediaId: string;
   mimeType: string;
   fileName: string;
@@ -64,7 +64,7 @@ export interface TemplateEvent {
   rejectionReason: string | null;
 }
 
-export interface UnusableEvent {
+interface UnusableEvent {
   type: 'unusable';
   /** Names fields only, never their values, so that it can be logged. */
   reason: string;

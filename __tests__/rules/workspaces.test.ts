@@ -1,36 +1,13 @@
 import { addHours } from 'date-fns/addHours';
-import {
-  collection,
-  collectionGroup,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  orderBy,
-  query,
-  setDoc,
-  updateDoc,
-  where,
-} from 'firebase/firestore';
+import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
 
 import { buildWorkspace } from '@/dev/seed/builders';
 import { getWorkspacePath } from '@/domain/paths';
 import { isSubscriptionGateOpen } from '@/domain/rules/subscriptionGate';
 
-import {
-  addUpdatedAt,
-  createRulesFixture,
-  isAllowed,
-  MEMBERS,
-  type RulesFixture,
-} from '../support/rules/rulesFixture';
+import { addUpdatedAt, isAllowed, MEMBERS, setUpRulesFixture } from '../support/rules/rulesFixture';
 
-let rules: RulesFixture;
-
-beforeAll(async () => {
-  rules = await createRulesFixture();
-});
-afterAll(() => rules.cleanUp());
+const rules = setUpRulesFixture();
 
 describe('the workspace document', () => {
   it('is read by its active agents, also behind a closed gate', async () => {
@@ -89,35 +66,5 @@ describe('the subscription gate', () => {
 
     expect(await isAllowed(request)).toBe(isOpen);
     expect(isSubscriptionGateOpen(subscription, Date.now())).toBe(isOpen);
-  });
-});
-
-describe('queries', () => {
-  it.each([
-    ['agents', collection, MEMBERS],
-    ['invites', collection, ['admin']],
-    ['calls', collectionGroup, MEMBERS],
-    ['messages', collectionGroup, []],
-  ])('list %s by workspaceId', async (name, createSource, expectedCallers) => {
-    const callers = await rules.listAllowedCallers((firestore, { workspaceId }) => {
-      const filter = where('workspaceId', '==', workspaceId);
-      return getDocs(query(createSource(firestore, name), filter, orderBy('updatedAt')));
-    });
-
-    expect(callers).toEqual(expectedCallers);
-  });
-
-  it.each([
-    ['workspaces', collection],
-    ['agents', collection],
-    ['calls', collectionGroup],
-    ['notes', collectionGroup],
-    ['deviceTokens', collectionGroup],
-  ])('never list the %s of all workspaces', async (name, createSource) => {
-    const callers = await rules.listAllowedCallers((firestore) =>
-      getDocs(createSource(firestore, name)),
-    );
-
-    expect(callers).toEqual([]);
   });
 });

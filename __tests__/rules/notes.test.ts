@@ -1,26 +1,15 @@
-import { deleteDoc, doc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
+import { deleteDoc, doc, getDocs, setDoc } from 'firebase/firestore';
 
-import { MAX_CALL_SUMMARY_LENGTH } from '@/domain/models/callLog';
 import { MAX_NOTE_LENGTH } from '@/domain/models/note';
-import { getWorkspacePath } from '@/domain/paths';
 
 import {
   addUpdatedAt,
-  createRulesFixture,
+  getConversationPath,
   MEMBERS,
-  type RulesFixture,
+  setUpRulesFixture,
 } from '../support/rules/rulesFixture';
 
-let rules: RulesFixture;
-
-beforeAll(async () => {
-  rules = await createRulesFixture();
-});
-afterAll(() => rules.cleanUp());
-
-function getConversationPath({ workspaceId, id }) {
-  return getWorkspacePath(workspaceId, 'conversations', id);
-}
+const rules = setUpRulesFixture();
 
 describe('a note', () => {
   const getNotePath = (target) => `${getConversationPath(target)}/notes/note`;
@@ -99,43 +88,5 @@ describe('a note', () => {
     ['merged', true, arrangeConversation({ deletedAt: 1000, mergedIntoId: 'survivor' })],
   ])('in a %s conversation is allowed: %s', async (_state, expectedResult, arrange) => {
     expect(await rules.isAllowedForOwner(createWrite(), arrange)).toBe(expectedResult);
-  });
-});
-
-describe('a call summary', () => {
-  const getCallPath = (target) => `${getConversationPath(target)}/calls/call`;
-
-  function arrangeCall(target) {
-    const { workspaceId, ownerId: agentId } = target;
-    return { [getCallPath(target)]: { workspaceId, agentId, summary: 'Draft', durationSec: 60 } };
-  }
-
-  function createUpdate(changes) {
-    return (firestore, target) =>
-      updateDoc(doc(firestore, getCallPath(target)), addUpdatedAt(changes));
-  }
-
-  it.each(['Wants size 39.', null])(
-    'is set to %j only by the agent of that call',
-    async (summary) => {
-      expect(await rules.listAllowedCallers(createUpdate({ summary }), arrangeCall)).toEqual([
-        'owner',
-      ]);
-    },
-  );
-
-  it('is set by nobody on a call without an agent', async () => {
-    const callers = await rules.listAllowedCallers(createUpdate({ summary: 'Missed' }), (target) =>
-      arrangeCall({ ...target, ownerId: null }),
-    );
-
-    expect(callers).toEqual([]);
-  });
-
-  it.each([
-    ['a text over the limit', { summary: 'x'.repeat(MAX_CALL_SUMMARY_LENGTH + 1) }],
-    ['a change of another field', { summary: 'Short call', durationSec: 1 }],
-  ])('is refused with %s', async (_description, changes) => {
-    expect(await rules.isAllowedForOwner(createUpdate(changes), arrangeCall)).toBe(false);
   });
 });

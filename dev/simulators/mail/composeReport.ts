@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { deliverRawMail, type SentMail } from './mailSimulatorClient';
+import type { SentMail } from './mailSimulatorClient';
 
 const STATUS_CODES = { failed: '5.1.1', delayed: '4.4.1', delivered: '2.0.0', relayed: '2.0.0' };
 
-export type ReportKind = keyof typeof STATUS_CODES | 'read';
+type ReportKind = keyof typeof STATUS_CODES | 'read';
 
 type ReportedMail = Pick<SentMail, 'messageId' | 'recipients' | 'source'>;
 
@@ -38,13 +38,4 @@ export function composeReport(mail: ReportedMail, kind: ReportKind): string {
     ...['--report', 'Content-Type: text/rfc822-headers', '', mail.source.split('\r\n\r\n')[0], ''],
     '--report--',
   ].join('\r\n');
-}
-
-/** Puts a report about a mail from `listSentMails` into the inbox of the shop's mailbox `address`. */
-export async function deliverReport(
-  address: string,
-  mail: ReportedMail,
-  kind: ReportKind,
-): Promise<void> {
-  await deliverRawMail(address, composeReport(mail, kind));
 }
