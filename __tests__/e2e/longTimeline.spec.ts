@@ -5,7 +5,7 @@ import { getMessages } from '@/functions/src/core/collections';
 import { firestore } from '@/functions/src/core/firebaseAdmin';
 
 import { routeMessage } from '../support/backend/inbound';
-import { createTestWorkspace } from '../support/backend/workspaces';
+import { createWhatsappWorkspace } from '../support/backend/whatsapp';
 import { signIn } from '../support/e2e/app';
 import { getTimeline, openConversation } from '../support/e2e/conversation';
 import { buildTestMessage } from '../support/records';
@@ -16,7 +16,8 @@ const SCROLL_STEP = 300;
 const HISTORY_END = Date.UTC(2026, 0, 15, 20);
 
 async function openLongTimeline(page: Page, entryCount: number) {
-  const workspace = await createTestWorkspace();
+  // Without a channel, a taller notice would replace the reply field once the channels have synced.
+  const workspace = await createWhatsappWorkspace();
   const { conversationId } = await routeMessage(workspace, { body: 'The newest' });
   const messages = getMessages(workspace.id, conversationId).withConverter(null);
   const batch = firestore.batch();

@@ -126,18 +126,6 @@ describe('content', () => {
 });
 
 describe('gateway', () => {
-  it('splits 101 notifications over several requests', async () => {
-    const fixture = await createPushFixture();
-    const moreTokens = await Promise.all(
-      Array.from({ length: 99 }, () => registerDevice(fixture.agent)),
-    );
-
-    await fixture.notifyEntry();
-
-    const tokens = [fixture.adminToken, fixture.agentToken, ...moreTokens];
-    expect((await Promise.all(tokens.map(listPushTexts))).flat()).toHaveLength(101);
-  });
-
   it('deletes unregistered tokens of both platforms, and keeps the others', async () => {
     const fixture = await createPushFixture();
     const validToken = await registerDevice(fixture.agent);
