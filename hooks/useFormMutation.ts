@@ -11,7 +11,7 @@ import type { z } from 'zod';
 import { createFormResolver } from '@/lib/createFormResolver';
 import { playHaptic } from '@/lib/haptics';
 
-interface FormMutationOptions<Values extends FieldValues, Result, Output> {
+export interface FormMutationOptions<Values extends FieldValues, Result, Output> {
   schema: z.ZodType<Output, Values>;
   defaultValues: DefaultValues<NoInfer<Values>>;
   /** Replaces the form's values whenever it changes. */

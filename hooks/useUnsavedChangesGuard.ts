@@ -19,6 +19,7 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): { allowLeavi
       title: t('common.unsavedChanges.title'),
       message: t('common.unsavedChanges.message'),
       confirmLabel: t('common.unsavedChanges.confirm'),
+      cancelLabel: t('common.unsavedChanges.cancel'),
       isDestructive: true,
       onConfirm: () => navigation.dispatch(data.action),
     });

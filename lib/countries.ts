@@ -11,9 +11,13 @@ import { getCurrentLocale } from './i18n';
 // Hermes has no Intl.DisplayNames.
 const COUNTRY_NAMES = { en, de };
 
+/** Maps "A" to U+1F1E6. Two such regional indicators form a flag. */
+const REGIONAL_INDICATOR_OFFSET = 0x1f1a5;
+
 export interface Country {
   code: CountryCode;
   name: string;
+  flag: string;
   callingCode: string;
 }
 
@@ -23,7 +27,10 @@ export function getDeviceCountry(): CountryCode {
 
 export function getCountry(code: CountryCode): Country {
   const name = COUNTRY_NAMES[getCurrentLocale()][code];
-  return { code, name, callingCode: `+${getCountryCallingCode(code)}` };
+  const flag = code.replace(/./g, (letter) =>
+    String.fromCodePoint(letter.charCodeAt(0) + REGIONAL_INDICATOR_OFFSET),
+  );
+  return { code, name, flag, callingCode: `+${getCountryCallingCode(code)}` };
 }
 
 /** The countries whose name, ISO code or calling code contains `query`, in alphabetical order. */

@@ -13,7 +13,7 @@ export const LIGHT_COLORS = {
   'on-panel': '#FFFFFF',
   'on-panel-muted': '#EFF4E7',
   'panel-highlight': '#FFFFFF14',
-  'panel-chip': '#FFFFFF24',
+  'panel-chip': '#00000026',
   whatsapp: '#147D40',
   'whatsapp-tint': '#E3F5E9',
   email: '#2F5FC4',

@@ -4,6 +4,7 @@ export interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   onConfirm: () => void;
 }

@@ -20,6 +20,8 @@ interface InboxState {
   filter: InboxFilter;
   /** The conversation in a tablet's detail pane. */
   selection: ConversationTarget | null;
+  /** The contact in that pane, while the Contacts tab is active. */
+  selectedContactId: string | null;
 }
 
 export const DEFAULT_INBOX_FILTER: InboxFilter = {
@@ -33,6 +35,7 @@ export const DEFAULT_INBOX_FILTER: InboxFilter = {
 export const useInboxStore = create<InboxState>(() => ({
   filter: DEFAULT_INBOX_FILTER,
   selection: null,
+  selectedContactId: null,
 }));
 
 export function updateInboxFilter(changes: Partial<InboxFilter>): void {
@@ -41,6 +44,10 @@ export function updateInboxFilter(changes: Partial<InboxFilter>): void {
 
 export function selectConversation(selection: ConversationTarget | null): void {
   useInboxStore.setState({ selection });
+}
+
+export function selectContact(selectedContactId: string): void {
+  useInboxStore.setState({ selectedContactId });
 }
 
 export function resetInbox(): void {

@@ -9,7 +9,14 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+export const useToastStore = create<{ toast: Toast | null; isTabBarVisible: boolean }>(() => ({
+  toast: null,
+  isTabBarVisible: false,
+}));
+
+export function reportTabBarVisible(isTabBarVisible: boolean): void {
+  useToastStore.setState({ isTabBarVisible });
+}
 
 export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });

@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
+import { Text } from '@/components/ui/Text';
 import { searchCountries } from '@/lib/countries';
 
 import type { ScreenProps } from '../navigation/stack';
@@ -17,7 +18,7 @@ export function CountryScreen({ navigation, route }: ScreenProps<'Country'>): Re
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const [query, setQuery] = useState('');
-  const { selectedCountry } = route.params;
+  const { selectedCountry, resultScreen } = route.params;
   const countries = searchCountries(query).sort(
     (first, second) =>
       Number(second.code === selectedCountry) - Number(first.code === selectedCountry),
@@ -45,12 +46,17 @@ export function CountryScreen({ navigation, route }: ScreenProps<'Country'>): Re
             keyboardDismissMode="on-drag"
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingBottom: bottom }}
-            renderItem={({ item: { code, name, callingCode } }) => (
+            renderItem={({ item: { code, name, flag, callingCode } }) => (
               <ListRow
+                leading={
+                  <Text aria-hidden variant="title">
+                    {flag}
+                  </Text>
+                }
                 title={name}
-                subtitle={callingCode}
+                trailing={<Text color="muted">{callingCode}</Text>}
                 isSelected={code === selectedCountry}
-                onPress={() => navigation.popTo('CreateWorkspace', { country: code })}
+                onPress={() => navigation.popTo(resultScreen, { country: code })}
               />
             )}
           />

@@ -15,9 +15,12 @@ import { usePendingRouteStore } from '@/stores/pendingRouteStore';
 
 import type { ScreenProps } from '../navigation/stack';
 
-export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>): ReactElement {
+export function CreateAccountScreen({
+  navigation,
+  route,
+}: ScreenProps<'CreateAccount'>): ReactElement {
   const { t } = useTranslation();
-  const { form, submit, isPending, error } = useCreateAccount();
+  const { form, submit, isPending, error } = useCreateAccount(route.params?.email ?? '');
   const isInvited = usePendingRouteStore(
     ({ pendingRoutes }) => pendingRoutes?.[0]?.name === 'Join',
   );

@@ -1,10 +1,10 @@
-import Globe from 'lucide-react-native/icons/globe';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { CountryRow } from '@/components/account/CountryRow';
 import { DisplayNameField } from '@/components/account/DisplayNameField';
 import { LanguageRow } from '@/components/settings/LanguageRow';
 import { Button } from '@/components/ui/Button';
@@ -12,14 +12,13 @@ import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { IntroPanel } from '@/components/ui/IntroPanel';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
 import { TRIAL_DURATION_DAYS } from '@/domain/models/workspace';
 import { useCreateWorkspace } from '@/hooks/account/useCreateWorkspace';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import { getCountry, getDeviceCountry } from '@/lib/countries';
+import { getDeviceCountry } from '@/lib/countries';
 
 import type { ScreenProps } from '../navigation/stack';
 
@@ -28,8 +27,8 @@ export function CreateWorkspaceScreen({
   route,
 }: ScreenProps<'CreateWorkspace'>): ReactElement {
   const { t } = useTranslation();
-  const country = getCountry(route.params?.country ?? getDeviceCountry());
-  const { form, submit, isPending, error, result } = useCreateWorkspace(country.code);
+  const country = route.params?.country ?? getDeviceCountry();
+  const { form, submit, isPending, error, result } = useCreateWorkspace(country);
   useUnsavedChangesGuard(form.formState.isDirty);
 
   return (
@@ -65,13 +64,7 @@ export function CreateWorkspaceScreen({
               />
             )}
           />
-          <ListRow
-            icon={Globe}
-            title={t('account.workspace.country')}
-            subtitle={`${country.name} (${country.callingCode})`}
-            hasChevron
-            onPress={() => navigation.navigate('Country', { selectedCountry: country.code })}
-          />
+          <CountryRow selectedCountry={country} resultScreen="CreateWorkspace" />
         </ListGroup>
         <Text variant="caption" color="muted" className="-mt-2 px-0.5">
           {t('account.workspace.countryHint')}

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { LoadError } from '@/components/ui/LoadError';
+import { LogoTile } from '@/components/ui/LogoTile';
 import { SafeArea } from '@/components/ui/SafeArea';
 import { Text } from '@/components/ui/Text';
 import { useSessionLoadError } from '@/hooks/session/useSessionLoadError';
@@ -28,8 +29,11 @@ export function SessionLoadingScreen({ error, onRetry }: SessionLoadingScreenPro
 
   return (
     <SafeArea>
-      <View className="min-h-row flex-row items-center justify-between px-4 pt-3">
-        <Text variant="title">{t('common.appName')}</Text>
+      <View className="min-h-row w-full max-w-readable flex-row items-center gap-3 self-center px-4 pt-3">
+        <LogoTile size={40} />
+        <Text variant="title" numberOfLines={1} className="flex-1">
+          {t('common.appName')}
+        </Text>
         {loadError !== null && (
           <Button variant="link" label={t('common.signOut.action')} onPress={signOut} />
         )}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddContactButton } from '@/components/contacts/AddContactButton';
 import { ContactBrowser } from '@/components/contacts/ContactBrowser';
 import { Screen } from '@/components/ui/Screen';
 
@@ -8,13 +9,18 @@ import type { ScreenProps } from '../navigation/stack';
 
 export function LogCallContactScreen({ navigation }: ScreenProps<'LogCallContact'>): ReactElement {
   const { t } = useTranslation();
+  function addContact(searchQuery = ''): void {
+    navigation.navigate('ContactAdd', { searchQuery, nextScreen: 'LogCall' });
+  }
+
   return (
-    <Screen title={t('calls.logCall.chooseContact')}>
+    <Screen
+      title={t('calls.logCall.chooseContact')}
+      action={<AddContactButton onPress={addContact} />}
+    >
       <ContactBrowser
         onSelect={(contactId) => navigation.navigate('LogCall', { contactId })}
-        onAdd={(searchQuery) =>
-          navigation.navigate('ContactAdd', { searchQuery, nextScreen: 'LogCall' })
-        }
+        onAdd={addContact}
       />
     </Screen>
   );

@@ -1,16 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddContactButton } from '@/components/contacts/AddContactButton';
 import { ContactBrowser } from '@/components/contacts/ContactBrowser';
-import { IconButton } from '@/components/ui/IconButton';
 import { SafeArea } from '@/components/ui/SafeArea';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { useIsTablet } from '@/hooks/useIsTablet';
+import { selectContact, useInboxStore } from '@/stores/inboxStore';
 
 export function ContactsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isTablet = useIsTablet();
+  const selectedContactId = useInboxStore((state) => state.selectedContactId);
+
+  function openContact(contactId: string): void {
+    navigation.navigate('ContactDetail', { contactId });
+  }
 
   function addContact(searchQuery = ''): void {
     navigation.navigate('ContactAdd', { searchQuery, nextScreen: 'ContactDetail' });
@@ -20,17 +27,11 @@ export function ContactsScreen(): ReactElement {
     <SafeArea>
       <TabHeader
         title={t('common.tabs.Contacts')}
-        action={
-          <IconButton
-            variant="tinted"
-            icon={UserRoundPlus}
-            label={t('contacts.form.addTitle')}
-            onPress={addContact}
-          />
-        }
+        action={<AddContactButton onPress={addContact} />}
       />
       <ContactBrowser
-        onSelect={(contactId) => navigation.navigate('ContactDetail', { contactId })}
+        selectedContactId={isTablet ? selectedContactId : null}
+        onSelect={isTablet ? selectContact : openContact}
         onAdd={addContact}
       />
     </SafeArea>

@@ -1,13 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddContactButton } from '@/components/contacts/AddContactButton';
 import { ContactBrowser } from '@/components/contacts/ContactBrowser';
 import { ContactPanel } from '@/components/contacts/ContactPanel';
 import { ContactSheet } from '@/components/contacts/ContactSheet';
 import { ReachGroup } from '@/components/contacts/ReachGroup';
-import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import type { Contact, ContactIdentity } from '@/domain/models/contact';
 import { useReachContact } from '@/hooks/contacts/useReachContact';
@@ -39,14 +38,7 @@ export function NewConversationScreen({
   return (
     <Screen
       title={t('common.tabs.newConversation')}
-      action={
-        <IconButton
-          variant="tinted"
-          icon={UserRoundPlus}
-          label={t('contacts.form.addTitle')}
-          onPress={addContact}
-        />
-      }
+      action={<AddContactButton onPress={addContact} />}
     >
       <ContactBrowser onSelect={selectContact} onAdd={addContact} />
       <ContactSheet

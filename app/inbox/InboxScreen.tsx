@@ -12,6 +12,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useWorkspaceContent } from '@/hooks/inbox/useWorkspaceContent';
 import { useMember } from '@/hooks/session/useMember';
 import { isSearching } from '@/services/cache/inbox';
 import { updateInboxFilter, useInboxStore } from '@/stores/inboxStore';
@@ -20,6 +21,7 @@ export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { agent } = useMember();
+  const isCached = useWorkspaceContent() !== 'unknown';
   const filter = useInboxStore((state) => state.filter);
 
   return (
@@ -50,7 +52,7 @@ export function InboxScreen(): ReactElement {
       ) : (
         <InboxFilters />
       )}
-      <ConnectionBanner className="px-4 pb-1" />
+      {isCached && <ConnectionBanner className="px-4 pb-1" />}
       <InboxContent />
     </SafeArea>
   );

@@ -1,36 +1,41 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ConversationPane } from '@/components/conversation/ConversationPane';
-import { ChannelsIllustration } from '@/components/inbox/ChannelsIllustration';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { useOpenConversation } from '@/hooks/conversation/useOpenConversation';
 import { useIsTablet } from '@/hooks/useIsTablet';
+import { getActiveTab, hasConversationPane } from '@/lib/tabs';
 import { resetDrafts } from '@/stores/draftStore';
-import { getTargetKey, resetInbox, selectConversation, useInboxStore } from '@/stores/inboxStore';
+import { resetInbox, selectConversation, useInboxStore } from '@/stores/inboxStore';
+import { reportTabBarVisible } from '@/stores/toastStore';
 
+import { DetailPane } from './DetailPane';
 import { TabNavigator } from '../navigation/TabNavigator';
 
-/** The tabs, alone on a phone and beside the selected conversation on a tablet. */
+/** The tabs, alone on a phone and beside a detail pane on a tablet. */
 export function SplitViewScreen(): ReactElement {
-  const { t } = useTranslation();
   const isTablet = useIsTablet();
   const isFocused = useIsFocused();
+  const tabName = useNavigationState((state) => getActiveTab(state.routes[0]));
   const selection = useInboxStore((state) => state.selection);
   const openConversation = useOpenConversation();
 
   useEffect(() => resetInbox, []);
   useEffect(() => resetDrafts, []);
+  useEffect(() => {
+    reportTabBarVisible(isFocused);
+    return () => reportTabBarVisible(false);
+  }, [isFocused]);
 
-  // A rotation to phone width turns the selected conversation into a screen.
+  // A rotation to phone width turns the visible conversation into a screen.
   useEffect(() => {
     if (!isTablet && isFocused && selection !== null) {
       selectConversation(null);
-      openConversation(selection);
+      if (hasConversationPane(tabName)) {
+        openConversation(selection);
+      }
     }
-  }, [isTablet, isFocused, selection, openConversation]);
+  }, [isTablet, isFocused, tabName, selection, openConversation]);
 
   return (
     <View className="flex-1 flex-row">
@@ -43,19 +48,7 @@ export function SplitViewScreen(): ReactElement {
       </View>
       {isTablet && (
         <View className="flex-1 bg-canvas">
-          {selection === null ? (
-            <EmptyState
-              illustration={<ChannelsIllustration />}
-              title={t('inbox.nothingSelected.title')}
-              message={t('inbox.nothingSelected.message')}
-            />
-          ) : (
-            <ConversationPane
-              key={getTargetKey(selection)}
-              target={selection}
-              onLeave={() => selectConversation(null)}
-            />
-          )}
+          <DetailPane tabName={tabName} />
         </View>
       )}
     </View>

@@ -20,7 +20,7 @@ import { renderWhatsappSetupRoutes } from '../channels/whatsappSetupRoutes';
 import { renderContactRoutes } from '../contacts/contactRoutes';
 import { ConversationScreen } from '../inbox/ConversationScreen';
 import { SplitViewScreen } from '../inbox/SplitViewScreen';
-import { renderSettingsRoutes } from '../settings/settingsRoutes';
+import { renderSettingsRoutes, renderShopDetailsRoutes } from '../settings/settingsRoutes';
 import { renderTeamRoutes } from '../team/teamRoutes';
 import { renderTemplateRoutes } from '../templates/templateRoutes';
 
@@ -45,6 +45,7 @@ export function WorkspaceNavigator(): ReactElement {
                   {renderContactRoutes()}
                   {renderCallRoutes()}
                   {renderSettingsRoutes()}
+                  {isAdmin && renderShopDetailsRoutes()}
                   {isAdmin && renderChannelRoutes()}
                   {isAdmin && renderWhatsappSetupRoutes()}
                   {isAdmin && renderPhoneSetupRoutes()}

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DisplayNameField } from '@/components/account/DisplayNameField';
+import { ChangePasswordRow } from '@/components/settings/ChangePasswordRow';
 import { ProfilePanel } from '@/components/settings/ProfilePanel';
-import { Button } from '@/components/ui/Button';
-import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { SaveButton } from '@/components/settings/SaveButton';
+import { Card } from '@/components/ui/Card';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -26,13 +27,10 @@ export function ProfileScreen(): ReactElement {
           name="displayName"
           onSubmitEditing={isOnline ? submit : undefined}
         />
-        <ErrorBanner error={error} onRetry={submit} />
-        <Button
-          label={t('common.save')}
-          isLoading={isPending}
-          disabled={!isOnline}
-          onPress={submit}
-        />
+        <SaveButton submit={submit} isPending={isPending} error={error} />
+        <Card className="mt-4">
+          <ChangePasswordRow />
+        </Card>
       </ScrollContent>
     </Screen>
   );

@@ -37,7 +37,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       <FooterLink
         question={t('signIn.newHere')}
         label={t('signIn.createAccount')}
-        onPress={() => navigation.navigate('CreateAccount')}
+        onPress={() => navigation.navigate('CreateAccount', { email: form.getValues('email') })}
       />
     </ScrollContent>
   );

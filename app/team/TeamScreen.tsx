@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TeamOverview } from '@/components/team/TeamOverview';
-import { ListSkeleton } from '@/components/ui/ListSkeleton';
+import { TeamSkeleton } from '@/components/team/TeamSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { SyncedContent } from '@/components/ui/SyncedContent';
 import { useAgents } from '@/hooks/workspace/useAgents';
@@ -13,7 +13,7 @@ export function TeamScreen(): ReactElement {
 
   return (
     <Screen title={t('team.title')}>
-      <SyncedContent query={agentsQuery} skeleton={<ListSkeleton rowCount={4} />}>
+      <SyncedContent query={agentsQuery} skeleton={<TeamSkeleton />}>
         {(agents) => <TeamOverview agents={agents} />}
       </SyncedContent>
     </Screen>

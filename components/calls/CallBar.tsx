@@ -45,7 +45,12 @@ export function CallBar({ call }: { call: Call }): ReactElement {
             </Text>
           </View>
         </Touchable>
-        <IconButton variant="panel" icon={PhoneOff} label={t('calls.hangUp')} onPress={hangUp} />
+        <IconButton
+          variant="destructive"
+          icon={PhoneOff}
+          label={t('calls.hangUp')}
+          onPress={hangUp}
+        />
       </View>
     </View>
   );

@@ -8,9 +8,26 @@ import { useTranslation } from 'react-i18next';
 
 import { useCallControls } from '@/hooks/calls/useCallControls';
 import { useStartCall } from '@/hooks/calls/useStartCall';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { closeCall, type Call } from '@/stores/callStore';
 
 import { CallControlButton } from './CallControlButton';
+
+/** It takes the place of Answer. */
+function HangUpButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const isGuarded = useDoubleTapGuard();
+
+  return (
+    <CallControlButton
+      variant="destructive"
+      icon={PhoneOff}
+      label={t('calls.hangUp')}
+      disabled={isGuarded}
+      onPress={onPress}
+    />
+  );
+}
 
 export function CallControls({ call }: { call: Call }): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +41,7 @@ export function CallControls({ call }: { call: Call }): ReactElement {
         <CallControlButton icon={X} label={t('common.close')} onPress={closeCall} />
         {number !== null && (
           <CallControlButton
-            variant="accent"
+            variant={call.failure === 'microphone_denied' ? 'neutral' : 'accent'}
             icon={Phone}
             label={t(status === 'answering' ? 'calls.callBack' : 'calls.callAgain')}
             onPress={() => startCall({ contactId, number })}
@@ -68,14 +85,7 @@ export function CallControls({ call }: { call: Call }): ReactElement {
         disabled={!hasAudio}
         onPress={toggleSpeaker}
       />
-      {/* It takes the place of Answer, so a double tap must not end the call. */}
-      <CallControlButton
-        variant="destructive"
-        icon={PhoneOff}
-        label={t('calls.hangUp')}
-        disabled={status === 'answering'}
-        onPress={hangUp}
-      />
+      <HangUpButton onPress={hangUp} />
     </>
   );
 }

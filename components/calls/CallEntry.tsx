@@ -21,7 +21,7 @@ export function CallEntry({ callLog }: { callLog: CallLog }): ReactElement {
   const isEditable = useMember().agent.id === callLog.agentId && callLog.outcome === 'answered';
 
   const card = (
-    <Card className="flex-row items-center gap-3 px-3 py-2.5">
+    <Card className="max-w-[420px] flex-row items-center gap-3 px-3 py-2.5">
       <IconTile {...getCallAppearance(callLog)} />
       <View className="flex-1">
         <Text weight="semibold">{formatCallTitle(callLog)}</Text>

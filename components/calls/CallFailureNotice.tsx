@@ -27,7 +27,6 @@ export function CallFailureNotice({ failure }: { failure: CallFailure }): ReactE
       </Text>
       {needsMicrophone && (
         <Button
-          variant="secondary"
           label={t('calls.openSettings')}
           onPress={() => void openSettings().catch(showErrorToast)}
           className="mt-2"

@@ -8,8 +8,10 @@ import { useRecentCalls } from '@/hooks/calls/useRecentCalls';
 import { useStartCall } from '@/hooks/calls/useStartCall';
 import { useOpenConversation } from '@/hooks/conversation/useOpenConversation';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { useNow } from '@/hooks/useNow';
 import type { CallFilter } from '@/services/cache/calls';
+import { selectConversation } from '@/stores/inboxStore';
 
 import { CallRow } from './CallRow';
 import { Button } from '../ui/Button';
@@ -23,6 +25,7 @@ const SCROLL_ANCHORING = { disabled: true };
 export function CallList({ filter }: { filter: CallFilter }): ReactElement {
   const { t } = useTranslation();
   const hasCallBackLabel = !useIsNarrow() && filter === 'missed';
+  const isTablet = useIsTablet();
   const now = useNow();
   const openConversation = useOpenConversation();
   const startCall = useStartCall();
@@ -52,7 +55,7 @@ export function CallList({ filter }: { filter: CallFilter }): ReactElement {
           {...item}
           now={now}
           hasCallBackLabel={hasCallBackLabel}
-          onOpen={openConversation}
+          onOpen={isTablet ? selectConversation : openConversation}
           onCall={startCall}
         />
       )}

@@ -11,6 +11,7 @@ import { Text } from '../ui/Text';
 
 /** On a shorter screen the card shrinks, so that what follows it stays in view. */
 const FULL_SIZE_MIN_HEIGHT = 780;
+const COMPACT_TAG_COUNT = 2;
 
 interface CallPartyCardProps {
   party: CallParty;
@@ -20,8 +21,9 @@ interface CallPartyCardProps {
 export function CallPartyCard({ party, number }: CallPartyCardProps): ReactElement {
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < FULL_SIZE_MIN_HEIGHT;
+  const isNamedByNumber = party.name === number;
   const subtitle =
-    number === null || party.name === number ? getProfileNameHint(party) : formatAddress(number);
+    number === null || isNamedByNumber ? getProfileNameHint(party) : formatAddress(number);
 
   return (
     <View
@@ -35,7 +37,8 @@ export function CallPartyCard({ party, number }: CallPartyCardProps): ReactEleme
       <Text
         role="heading"
         variant={isCompact ? 'heading' : 'title'}
-        numberOfLines={isCompact ? 1 : 3}
+        numberOfLines={isCompact || isNamedByNumber ? 1 : 3}
+        adjustsFontSizeToFit={isNamedByNumber}
         className="max-w-full text-center"
       >
         {formatContactName(party)}
@@ -45,9 +48,9 @@ export function CallPartyCard({ party, number }: CallPartyCardProps): ReactEleme
           {subtitle}
         </Text>
       )}
-      {!isCompact && party.tags.length > 0 && (
+      {party.tags.length > 0 && (
         <View className="mt-2 max-w-full flex-row flex-wrap justify-center gap-2">
-          {party.tags.map((tag) => (
+          {party.tags.slice(0, isCompact ? COMPACT_TAG_COUNT : undefined).map((tag) => (
             <Badge key={tag} label={tag} />
           ))}
         </View>

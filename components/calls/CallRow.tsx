@@ -78,33 +78,21 @@ export const CallRow = memo(function CallRow({
       >
         <ContactAvatar contact={contact} />
         <View className="flex-1 gap-0.5">
-          <View className="flex-row items-center gap-2">
-            <Text
-              variant="message"
-              weight={needsCallBack ? 'semibold' : 'medium'}
-              numberOfLines={1}
-              className="flex-1"
-            >
-              {name}
-            </Text>
-            <Text variant="caption" color="muted">
-              {formatListTime(callLog.startedAt, now)}
-            </Text>
-          </View>
+          <Text variant="message" weight={needsCallBack ? 'semibold' : 'medium'} numberOfLines={1}>
+            {name}
+          </Text>
           <View className="flex-row items-center gap-1.5">
             <Icon icon={icon} size={14} color={tone} />
             <Text color={tone === 'error' ? 'error' : 'muted'} numberOfLines={1} className="flex-1">
               {isReturned ? t('calls.list.returned') : formatCallTitle(callLog)}
             </Text>
           </View>
-          {callLog.summary !== null && (
-            <Text variant="caption" color="muted" numberOfLines={1}>
-              {callLog.summary}
-            </Text>
-          )}
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {[formatListTime(callLog.startedAt, now), callLog.summary].filter(Boolean).join(' · ')}
+          </Text>
         </View>
       </Touchable>
-      <View className="min-w-touch">{number !== undefined && renderCallButton(number)}</View>
+      {number !== undefined && renderCallButton(number)}
       <View className="absolute bottom-0 left-[76px] right-0 h-px bg-border" />
     </View>
   );

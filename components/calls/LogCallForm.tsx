@@ -57,6 +57,7 @@ export function LogCallForm({ contact }: { contact: Contact }): ReactElement {
             control={form.control}
             name="duration"
             label={t('calls.logCall.duration')}
+            placeholder={t('calls.logCall.optional')}
             inputMode="decimal"
             enterKeyHint="next"
             onSubmitEditing={() => form.setFocus('summary')}

@@ -1,22 +1,26 @@
+import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Channel } from '@/domain/models/channel';
 import { formatAddress } from '@/domain/rules/addresses';
 import { usePhoneSetupForm } from '@/hooks/calls/usePhoneSetupForm';
+import { useMember } from '@/hooks/session/useMember';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useShareText } from '@/hooks/useShareText';
 
 import { DisconnectChannelButton } from '../channels/DisconnectChannelButton';
 import { Button } from '../ui/Button';
 import { ErrorBanner } from '../ui/ErrorBanner';
 import { FormTextField } from '../ui/FormTextField';
+import { IntroPanel } from '../ui/IntroPanel';
 import { OfflineNotice } from '../ui/OfflineNotice';
-import { SagePanel } from '../ui/SagePanel';
 import { ScrollContent } from '../ui/ScrollContent';
-import { Text } from '../ui/Text';
 
 export function PhoneSetupForm({ channel }: { channel: Channel | undefined }): ReactElement {
   const { t } = useTranslation();
+  const { workspace } = useMember();
+  const shareText = useShareText();
   const isOnline = useIsOnline();
   const { form, submit, allowLeaving, isPending, error } = usePhoneSetupForm(channel);
   const state =
@@ -28,16 +32,26 @@ export function PhoneSetupForm({ channel }: { channel: Channel | undefined }): R
 
   return (
     <ScrollContent>
-      <SagePanel aria-live="polite">
-        <Text role="heading" variant="heading" color="on-panel">
-          {t(`calls.setup.status.${state}.title`)}
-        </Text>
-        <Text color="on-panel-muted" className="mt-1.5">
-          {t(`calls.setup.status.${state}.message`, {
-            number: unbreakableNumber,
-          })}
-        </Text>
-      </SagePanel>
+      <IntroPanel
+        icon="phone"
+        title={t(`calls.setup.status.${state}.title`)}
+        message={t(`calls.setup.status.${state}.message`, { number: unbreakableNumber })}
+      />
+      {state === 'pending' && (
+        <Button
+          icon={Share}
+          label={t('calls.setup.request.action')}
+          onPress={() =>
+            shareText(
+              t('calls.setup.request.text', {
+                number: channel?.address,
+                shopName: workspace.name,
+                workspaceId: workspace.id,
+              }),
+            )
+          }
+        />
+      )}
       <FormTextField
         control={form.control}
         name="number"

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Channel, ChannelState } from '@/domain/models/channel';
 import type { ChannelType } from '@/domain/models/common';
 import { formatAddress } from '@/domain/rules/addresses';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { Tone } from '@/lib/tokens';
 
 import { ChannelActivity } from './ChannelActivity';
@@ -31,6 +32,7 @@ interface ChannelCardProps {
 
 export function ChannelCard({ channelType, channel, onOpen }: ChannelCardProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const state = channel?.state ?? 'not_connected';
   const title = t(`common.channel.${channelType}`);
   const stateLabel = t(`channels.state.${state}`);
@@ -38,6 +40,7 @@ export function ChannelCard({ channelType, channel, onOpen }: ChannelCardProps):
     channel === undefined || state === 'not_connected'
       ? t(`channels.purpose.${channelType}`)
       : formatAddress(channel.address);
+  const badge = <Badge label={stateLabel} tone={STATE_TONES[state]} />;
 
   return (
     <Card>
@@ -48,17 +51,16 @@ export function ChannelCard({ channelType, channel, onOpen }: ChannelCardProps):
       >
         <View className="flex-row items-center gap-3">
           <IconTile icon={channelType} size={44} />
-          <View className="flex-1">
-            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-              <Text variant="message" weight="semibold">
-                {title}
-              </Text>
-              <Badge label={stateLabel} tone={STATE_TONES[state]} />
-            </View>
+          <View className="flex-1 items-start">
+            <Text variant="message" weight="semibold">
+              {title}
+            </Text>
             <Text variant="caption" color="muted" numberOfLines={2}>
               {subtitle}
             </Text>
+            {isNarrow && <View className="mt-1.5">{badge}</View>}
           </View>
+          {!isNarrow && badge}
         </View>
         {channel?.state === 'connected' && <ChannelActivity channel={channel} />}
       </Touchable>

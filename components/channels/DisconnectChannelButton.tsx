@@ -27,7 +27,7 @@ export function DisconnectChannelButton({
     <Button
       variant="destructive"
       icon={Unplug}
-      label={t('channels.disconnect.action', { channel: t(`common.channel.${channelType}`) })}
+      label={t(`channels.disconnect.action.${channelType}`)}
       onPress={confirmDisconnect}
       isLoading={isPending}
       disabled={!isOnline}

@@ -1,4 +1,6 @@
 import { useImperativeHandle, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useCancelSend } from '@/hooks/composer/useCancelSend';
 import { useComposer, type ComposerOptions } from '@/hooks/composer/useComposer';
@@ -11,9 +13,11 @@ import { PlaceholderForm } from './PlaceholderForm';
 import { TemplatePicker } from './TemplatePicker';
 import { TextComposer } from './TextComposer';
 import { WindowEndedNotice } from './WindowEndedNotice';
+import { Banner } from '../ui/Banner';
 
 /** Picks the input that fits the mode, the channel's state and the WhatsApp window. */
 export function ComposerForm(options: ComposerOptions): ReactElement {
+  const { t } = useTranslation();
   const composer = useComposer(options);
   const cancelSend = useCancelSend(options.details.conversation.id);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -55,6 +59,11 @@ export function ComposerForm(options: ComposerOptions): ReactElement {
 
   return (
     <>
+      {composer.isRecipientFromDraft && (
+        <View className="pt-2">
+          <Banner message={t('composer.draftHasOtherRecipient')} />
+        </View>
+      )}
       <ComposerToolbar composer={composer} />
       {renderInput()}
       <TemplatePicker

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { sortIdentities } from '@/domain/rules/contactOrder';
 import { isSameRecipient, listRecipients } from '@/domain/rules/recipients';
 import type { ComposerState } from '@/hooks/composer/useComposer';
 import { formatShortDuration } from '@/lib/formatDuration';
@@ -62,19 +63,21 @@ export function ComposerToolbar({ composer }: { composer: ComposerState }): Reac
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
       >
-        {listRecipients(details.contact).map((option) => (
-          <ListRow
-            key={option.address}
-            icon={option.channel}
-            title={t(`common.channel.${option.channel}`)}
-            subtitle={formatIdentityAddress(option.address)}
-            isSelected={recipient !== null && isSameRecipient(option, recipient)}
-            onPress={() => {
-              setIsSheetOpen(false);
-              composer.selectRecipient(option);
-            }}
-          />
-        ))}
+        {listRecipients({ identities: sortIdentities(details.contact.identities) }).map(
+          (option) => (
+            <ListRow
+              key={option.address}
+              icon={option.channel}
+              title={t(`common.channel.${option.channel}`)}
+              subtitle={formatIdentityAddress(option.address)}
+              isSelected={recipient !== null && isSameRecipient(option, recipient)}
+              onPress={() => {
+                setIsSheetOpen(false);
+                composer.selectRecipient(option);
+              }}
+            />
+          ),
+        )}
       </Sheet>
     </View>
   );

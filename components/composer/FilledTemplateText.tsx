@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { fillPlaceholders, listMissingPlaceholders } from '@/domain/rules/placeholders';
+import { getPlaceholderValue } from '@/domain/rules/placeholders';
 import { formatPlaceholderLabel } from '@/lib/formatTemplates';
 
-import { Text, type TextProps } from '../ui/Text';
+import { TemplateText } from '../templates/TemplateText';
+import type { TextProps } from '../ui/Text';
 
 interface FilledTemplateTextProps extends TextProps {
   body: string;
@@ -16,11 +17,14 @@ export function FilledTemplateText({
   parameters,
   ...textProps
 }: FilledTemplateTextProps): ReactElement {
-  const openValues = Object.fromEntries(
-    listMissingPlaceholders(body, parameters).map((name) => [
-      name,
-      `[${formatPlaceholderLabel(name)}]`,
-    ]),
+  return (
+    <TemplateText
+      {...textProps}
+      body={body}
+      placeholderColor="accent"
+      formatPlaceholder={(name) =>
+        getPlaceholderValue(parameters, name) || `[${formatPlaceholderLabel(name)}]`
+      }
+    />
   );
-  return <Text {...textProps}>{fillPlaceholders(body, { ...parameters, ...openValues })}</Text>;
 }

@@ -20,7 +20,7 @@ interface TemplatePickerProps {
 export function TemplatePicker({ composer, isOpen, onClose }: TemplatePickerProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isAdmin = useMember().agent.role === 'admin';
+  const { role } = useMember().agent;
   const { templates, isFreeTextAllowed } = composer;
 
   function openTemplatesScreen(): void {
@@ -34,7 +34,7 @@ export function TemplatePicker({ composer, isOpen, onClose }: TemplatePickerProp
       isOpen={isOpen}
       onClose={onClose}
     >
-      <View className="gap-2 px-3 pt-1">
+      <View className="gap-2 px-3.5 pt-1">
         {templates.map((template) => (
           <TemplateOption
             key={template.id}
@@ -45,11 +45,11 @@ export function TemplatePicker({ composer, isOpen, onClose }: TemplatePickerProp
           />
         ))}
         {templates.length === 0 && (
-          <Text color="muted" className="px-0.5 pb-2">
-            {t(isAdmin ? 'composer.noTemplates.admin' : 'composer.noTemplates.agent')}
+          <Text color="muted" className="pb-2">
+            {t(`composer.${isFreeTextAllowed ? 'noTemplates' : 'noApprovedTemplates'}.${role}`)}
           </Text>
         )}
-        {isAdmin && (
+        {role === 'admin' && (
           <Button
             variant={templates.length === 0 ? 'secondary' : 'link'}
             label={t('composer.manageTemplates')}

@@ -19,6 +19,7 @@ import { SearchField } from '../ui/SearchField';
 
 interface ContactBrowserProps {
   excludedContactId?: string;
+  selectedContactId?: string | null;
   onSelect: (contactId: string) => void;
   /** Offered when there is no contact to show. */
   onAdd?: (searchQuery: string) => void;
@@ -27,6 +28,7 @@ interface ContactBrowserProps {
 /** The searchable contact list in all its states. */
 export function ContactBrowser({
   excludedContactId,
+  selectedContactId = null,
   onSelect,
   onAdd,
 }: ContactBrowserProps): ReactElement {
@@ -62,6 +64,7 @@ export function ContactBrowser({
         <ContactList
           contacts={page.contacts}
           searchQuery={page.searchQuery}
+          selectedContactId={selectedContactId}
           onSelect={onSelect}
           onEndReached={loadNextPage}
         />

@@ -109,8 +109,8 @@ export function ContactForm(options: ContactFormOptions): ReactElement {
         >
           {(owner) => (
             <MergePreview
-              contact={owner}
-              otherContact={duplicate.editedContact}
+              contact={options.isNew ? owner : duplicate.editedContact}
+              otherContact={options.isNew ? duplicate.editedContact : owner}
               isPending={isPending}
               onConfirm={submitMerge}
             />

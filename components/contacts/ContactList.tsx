@@ -45,6 +45,7 @@ interface ContactListProps {
   contacts: Contact[];
   /** The list returns to its top when this changes. */
   searchQuery: string;
+  selectedContactId: string | null;
   onSelect: (contactId: string) => void;
   onEndReached: () => void;
 }
@@ -52,6 +53,7 @@ interface ContactListProps {
 export function ContactList({
   contacts,
   searchQuery,
+  selectedContactId,
   onSelect,
   onEndReached,
 }: ContactListProps): ReactElement {
@@ -79,7 +81,12 @@ export function ContactList({
         item.type === 'header' ? (
           <SectionHeader title={item.key} />
         ) : (
-          <ContactRow contact={item.contact} hasDivider={!item.isFirst} onPress={onSelect} />
+          <ContactRow
+            contact={item.contact}
+            hasDivider={!item.isFirst}
+            isSelected={item.key === selectedContactId}
+            onPress={onSelect}
+          />
         )
       }
       onEndReached={onEndReached}

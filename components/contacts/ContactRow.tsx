@@ -14,12 +14,14 @@ import { Touchable } from '../ui/Touchable';
 interface ContactRowProps {
   contact: Contact;
   hasDivider: boolean;
+  isSelected: boolean;
   onPress: (contactId: string) => void;
 }
 
 export const ContactRow = memo(function ContactRow({
   contact,
   hasDivider,
+  isSelected,
   onPress,
 }: ContactRowProps): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +38,8 @@ export const ContactRow = memo(function ContactRow({
     <Touchable
       aria-label={[title, subtitle, ...channelNames].filter(Boolean).join(', ')}
       onPress={() => onPress(contact.id)}
-      className="flex-row items-center gap-3.5 pl-4"
+      aria-selected={isSelected}
+      className={`flex-row items-center gap-3.5 pl-4 ${isSelected ? 'bg-accent-tint' : 'bg-surface'}`}
     >
       <ContactAvatar contact={contact} size={42} />
       <View

@@ -30,7 +30,7 @@ export function ContactSheet({
     <Sheet title={title} isOpen={contactId !== null} onClose={onClose}>
       {shownContactId !== null && (
         <ContactLoader key={shownContactId} contactId={shownContactId}>
-          {(contact) => <View className="gap-4 px-2.5 pt-1">{children(contact)}</View>}
+          {(contact) => <View className="gap-4 px-3.5 pt-1">{children(contact)}</View>}
         </ContactLoader>
       )}
     </Sheet>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Contact } from '@/domain/models/contact';
 import { getIdentityKey } from '@/domain/rules/contactEdit';
 import { combineContacts, hasConflictingDetails } from '@/domain/rules/contactMerge';
+import { hasGeneratedName } from '@/domain/rules/contactNames';
 import { sortIdentities } from '@/domain/rules/contactOrder';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatContactName } from '@/lib/formatNames';
@@ -18,7 +19,7 @@ import { OfflineNotice } from '../ui/OfflineNotice';
 import { Text } from '../ui/Text';
 
 interface MergePreviewProps {
-  /** Survives, unless the agent chooses `otherContact`. */
+  /** Survives, unless the agent chooses `otherContact` or only that has a name. */
   contact: Contact;
   otherContact: Contact;
   isPending: boolean;
@@ -33,7 +34,9 @@ export function MergePreview({
 }: MergePreviewProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const [survivorId, setSurvivorId] = useState(contact.id);
+  const [survivorId, setSurvivorId] = useState(
+    hasGeneratedName(contact) && !hasGeneratedName(otherContact) ? otherContact.id : contact.id,
+  );
   const [survivor, removed] =
     survivorId === otherContact.id ? [otherContact, contact] : [contact, otherContact];
   const result = combineContacts(survivor, removed);

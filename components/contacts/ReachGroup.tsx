@@ -1,9 +1,12 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import MessageCirclePlus from 'lucide-react-native/icons/message-circle-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { ChannelType } from '@/domain/models/common';
 import type { Contact, ContactIdentity } from '@/domain/models/contact';
 import { isProviderUserId } from '@/domain/rules/addresses';
 import { getIdentityKey } from '@/domain/rules/contactEdit';
@@ -21,17 +24,20 @@ import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** On a narrow screen, the pill would make most addresses wrap. */
-function ActionPill({ label }: { label: string }): ReactElement {
+const ACTION_ICONS = { whatsapp: MessageCirclePlus, email: Pencil, phone: Phone };
+
+/** On a narrow screen, the label would make most addresses wrap. */
+function ActionPill({ channel }: { channel: ChannelType }): ReactElement {
+  const { t } = useTranslation();
   const isNarrow = useIsNarrow();
 
   if (isNarrow) {
-    return <Icon icon={ChevronRight} size={18} color="muted" />;
+    return <Icon icon={ACTION_ICONS[channel]} size={18} color="accent" />;
   }
   return (
     <View className="min-h-8 justify-center rounded-full bg-accent-tint px-3">
       <Text variant="control" color="accent">
-        {label}
+        {t(`contacts.reach.action.${channel}`)}
       </Text>
     </View>
   );
@@ -62,10 +68,7 @@ export function ReachGroup({ contact, onSelect, onAddIdentity }: ReachGroupProps
         onPress={() => onSelect(identity)}
         onLongPress={isProviderUserId(address) ? undefined : () => copyText(address)}
       >
-        <IdentityRow
-          identity={identity}
-          trailing={<ActionPill label={t(`contacts.reach.action.${channel}`)} />}
-        />
+        <IdentityRow identity={identity} trailing={<ActionPill channel={channel} />} />
       </Touchable>
     );
   }

@@ -9,12 +9,13 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-const COLLAPSED_LENGTH = 1500;
-const COLLAPSED_LINE_COUNT = 40;
+const COLLAPSED_LENGTH = 700;
+const COLLAPSED_LINE_COUNT = 16;
 
 interface BubbleTextProps {
   kind: BubbleKind;
   text: string;
+  subject?: string | null;
   quoteStartIndex?: number | null;
 }
 
@@ -29,7 +30,12 @@ function collapseText(text: string): string {
 }
 
 /** A trailing quote and the end of a long text are left out. One tap opens the whole text. */
-export function BubbleText({ kind, text, quoteStartIndex }: BubbleTextProps): ReactElement {
+export function BubbleText({
+  kind,
+  text,
+  subject,
+  quoteStartIndex,
+}: BubbleTextProps): ReactElement {
   const { t } = useTranslation();
   const copyText = useCopyText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -53,12 +59,12 @@ export function BubbleText({ kind, text, quoteStartIndex }: BubbleTextProps): Re
             onPress={() => setIsSheetOpen(true)}
             className="-my-2 min-h-touch justify-center"
           >
-            <Text variant="caption" weight="semibold" color={colors.muted}>
+            <Text variant="caption" weight="semibold" color={colors.link}>
               {t(collapsedText === ownText ? 'conversation.showQuote' : 'conversation.showAll')}
             </Text>
           </Touchable>
           <Sheet
-            title={t('conversation.fullText')}
+            title={subject || t('conversation.fullText')}
             isOpen={isSheetOpen}
             onClose={() => setIsSheetOpen(false)}
           >

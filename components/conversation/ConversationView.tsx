@@ -37,6 +37,8 @@ export function ConversationView({
   const timeline = useTimeline(details);
   const scroll = useTimelineScroll(timeline.items);
   const { hasUnseenEntry } = useMarkSeen(details.conversation, scroll);
+  // Without content, the timeline's own state names the missing connection.
+  const hasContent = timeline.items.length > 0 || timeline.status === 'ready';
 
   return (
     <SafeArea>
@@ -49,7 +51,9 @@ export function ConversationView({
         >
           <ConversationHeader details={details} hasUnseenEntry={hasUnseenEntry} onLeave={onLeave} />
           <View className="flex-1 bg-canvas">
-            {!isTablet && <ConnectionBanner className="px-4 py-2" />}
+            {!isTablet && hasContent && (
+              <ConnectionBanner className="border-b border-border bg-surface px-4 py-2" />
+            )}
             <Timeline timeline={timeline} scroll={scroll} contact={details.contact} />
           </View>
           <Composer

@@ -1,4 +1,5 @@
 import { openURL } from 'expo-linking';
+import Copy from 'lucide-react-native/icons/copy';
 import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -11,6 +12,7 @@ import { useCopyText } from '@/hooks/useCopyText';
 import { showErrorToast } from '@/stores/toastStore';
 
 import { BubbleLabel } from './BubbleLabel';
+import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
 /** The card covers the bubble's padding, and fits the widest bubble of a 320-point screen. */
@@ -60,6 +62,7 @@ export function MessageContentView({ content }: { content: MessageContent }): Re
               icon={UserRound}
               title={name || t('inbox.preview.contact_card')}
               subtitle={[...phones, ...emails].join(', ')}
+              trailing={<Icon icon={Copy} size={18} color="muted" />}
               onPress={() => copyText([name, ...phones, ...emails].join('\n'))}
             />
           ))}

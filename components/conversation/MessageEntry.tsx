@@ -79,9 +79,18 @@ export function MessageEntry({
         {content && <MessageContentView content={content} />}
         {isWhatsapp && <MessageAttachments message={message} />}
         {body !== '' && (
-          <BubbleText kind={kind} text={body} quoteStartIndex={message.quoteStartIndex} />
+          <BubbleText
+            kind={kind}
+            text={body}
+            subject={subject}
+            quoteStartIndex={message.quoteStartIndex}
+          />
         )}
-        {!isWhatsapp && <MessageAttachments message={message} />}
+        {!isWhatsapp && message.attachments.length > 0 && (
+          <View className="mt-1 gap-1">
+            <MessageAttachments message={message} />
+          </View>
+        )}
       </Bubble>
       {reaction !== null && reaction.emoji !== '' && (
         <View

@@ -24,7 +24,7 @@ export function SendFailure({ error, channel, children }: SendFailureProps): Rea
 
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-2">
-      <View role="alert" className="max-w-full flex-row items-center gap-1 py-1">
+      <View role="alert" className="max-w-[88%] flex-row items-center gap-1 py-1">
         <Icon icon={CircleAlert} size={13} color="error" />
         <Text variant="label" weight="regular" color="error" className="shrink">
           {error === 'delivery_unconfirmed' ? reason : t('conversation.notSent', { reason })}

@@ -43,6 +43,13 @@ export function EmailSetupForm({ channel }: { channel: Channel | undefined }): R
           message={t('channels.emailSetup.intro')}
         />
       )}
+      {channel?.state === 'connected' && (
+        <IntroPanel
+          icon="email"
+          title={t('channels.emailSetup.connectedHeading')}
+          message={t('channels.ready.email')}
+        />
+      )}
       <MailboxStep form={form} onAddressEntered={suggestProvider} />
       <ProviderStep selectedProvider={provider} onSelect={selectProvider} />
       {provider !== null && provider.login !== 'unsupported' && (

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { StepNumber } from '../ui/StepNumber';
 import { Text } from '../ui/Text';
 
 interface FormStepProps {
@@ -14,11 +15,7 @@ export function FormStep({ stepNumber, title, hint, children }: FormStepProps): 
   return (
     <View className="mt-2 gap-3">
       <View className="flex-row items-center gap-2.5">
-        <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-accent-tint">
-          <Text variant="control" weight="semibold" color="accent">
-            {stepNumber}
-          </Text>
-        </View>
+        <StepNumber value={stepNumber} />
         <Text role="heading" variant="message" weight="semibold" className="flex-1">
           {title}
         </Text>

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,7 +25,7 @@ export function ProviderStep({ selectedProvider, onSelect }: ProviderStepProps):
             key={provider.name}
             role="radio"
             label={provider.name ?? t('channels.emailSetup.otherProvider')}
-            icon={provider === selectedProvider ? Check : undefined}
+            tone="solid"
             isSelected={provider === selectedProvider}
             onPress={() => onSelect(provider)}
           />

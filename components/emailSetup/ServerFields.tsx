@@ -39,6 +39,7 @@ export function ServerFields({ form, protocol, onHostEntered }: ServerFieldsProp
         control={form.control}
         name={`${protocol}.host`}
         label={t(`channels.emailSetup.${protocol}.host`)}
+        placeholder={`${protocol}.example.com`}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}

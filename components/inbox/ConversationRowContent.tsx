@@ -20,7 +20,7 @@ export function ConversationRowContent({
   row: InboxRow;
   description: RowDescription;
 }): ReactElement {
-  const { name, profileName, time, snippet, assigneeName, isWaiting, windowWarning, status } =
+  const { name, profileName, time, snippet, assigneeName, showsWait, windowWarning, status } =
     description;
   const { unreadCount, lastEntry } = row.conversation;
   const isUnread = unreadCount > 0;
@@ -46,7 +46,7 @@ export function ConversationRowContent({
             {windowWarning !== null && <Badge tone="warning" icon={Clock} label={windowWarning} />}
           </View>
           <View className="flex-row items-center gap-1">
-            {isWaiting && <Icon icon={Hourglass} size={12} color={timeColor} />}
+            {showsWait && <Icon icon={Hourglass} size={12} color={timeColor} />}
             <Text variant="caption" weight={isUnread ? 'semibold' : 'regular'} color={timeColor}>
               {time}
             </Text>

@@ -5,6 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { channelTypeSchema } from '@/domain/models/common';
 import { useMember } from '@/hooks/session/useMember';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useChannels } from '@/hooks/workspace/useChannels';
@@ -19,14 +20,15 @@ function EmptyWorkspace(): ReactElement {
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
   const isAdmin = useMember().agent.role === 'admin';
-  const hasConnectedChannel = useChannels().data?.some(({ state }) => state === 'connected');
+  const connectedChannels = useChannels().data?.filter(({ state }) => state === 'connected') ?? [];
+  const hasAllChannels = connectedChannels.length === channelTypeSchema.options.length;
   const setupMessage = t(isAdmin ? 'inbox.empty.adminMessage' : 'inbox.empty.agentMessage');
 
   return (
     <EmptyState
       illustration={!isNarrow && <ChannelsIllustration />}
-      title={t('inbox.empty.title')}
-      message={hasConnectedChannel ? t('inbox.empty.connectedMessage') : setupMessage}
+      title={t(hasAllChannels ? 'inbox.empty.connectedTitle' : 'inbox.empty.title')}
+      message={connectedChannels.length > 0 ? t('inbox.empty.connectedMessage') : setupMessage}
       action={
         isAdmin
           ? {

@@ -17,6 +17,14 @@ const ORDERS = [
   { order: 'longest_waiting', icon: Hourglass },
 ] as const;
 
+function GroupLabel({ label }: { label: string }): ReactElement {
+  return (
+    <Text role="heading" variant="control" weight="semibold" color="muted" className="px-3.5 pt-2">
+      {label}
+    </Text>
+  );
+}
+
 /** Chooses the inbox's channel filter and order. */
 export function InboxViewSheet({
   isOpen,
@@ -34,7 +42,8 @@ export function InboxViewSheet({
   }
 
   return (
-    <Sheet title={t('inbox.channel')} isOpen={isOpen} onClose={onClose}>
+    <Sheet title={t('inbox.viewTitle')} isOpen={isOpen} onClose={onClose}>
+      <GroupLabel label={t('inbox.channel')} />
       {[null, ...channelTypeSchema.options].map((channel) => (
         <ListRow
           key={channel}
@@ -44,9 +53,7 @@ export function InboxViewSheet({
           onPress={() => applyChoice({ channel })}
         />
       ))}
-      <Text role="heading" variant="heading" className="px-3.5 pb-2 pt-4">
-        {t('inbox.orderTitle')}
-      </Text>
+      <GroupLabel label={t('inbox.orderTitle')} />
       {ORDERS.map(({ order, icon }) => (
         <ListRow
           key={order}

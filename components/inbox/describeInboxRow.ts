@@ -37,6 +37,8 @@ export interface RowDescription {
   snippet: Snippet;
   assigneeName: string | null;
   isWaiting: boolean;
+  /** Whether `time` is how long the customer has waited. */
+  showsWait: boolean;
   windowWarning: string | null;
   status: string | null;
 }
@@ -89,8 +91,9 @@ function describeWindowWarning(conversation: Conversation, { t, now }: RowContex
 
 export function describeInboxRow(row: InboxRow, context: RowContext): RowDescription {
   const { conversation, contact } = row;
-  const { firstUnansweredAt, status } = conversation;
-  const showsWait = context.isOrderedByWait && firstUnansweredAt !== null;
+  const { firstUnansweredAt, status, unreadCount } = conversation;
+  // An unread row is evidently waiting. Once it is read, only its time can say so.
+  const showsWait = firstUnansweredAt !== null && (context.isOrderedByWait || unreadCount === 0);
   return {
     name: formatContactName(contact, conversation.channels[0]),
     profileName: getProfileNameHint(contact),
@@ -100,6 +103,7 @@ export function describeInboxRow(row: InboxRow, context: RowContext): RowDescrip
     snippet: describeSnippet(row, context),
     assigneeName: context.agentNames.get(conversation.assigneeId) ?? null,
     isWaiting: firstUnansweredAt !== null,
+    showsWait,
     windowWarning: describeWindowWarning(conversation, context),
     status: context.showsStatus && status !== 'open' ? context.t(`common.status.${status}`) : null,
   };

@@ -3,6 +3,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsPushPermissionDenied } from '@/hooks/push/useIsPushPermissionDenied';
 import { useMember } from '@/hooks/session/useMember';
 import { useSetPreference } from '@/hooks/settings/useSetPreference';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -16,6 +17,7 @@ export function NotificationToggle(): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { pushEnabled } = useMember().agent;
+  const isDenied = useIsPushPermissionDenied();
   const setPushEnabled = useSetPreference('pushEnabled');
 
   function togglePush(): void {
@@ -28,7 +30,9 @@ export function NotificationToggle(): ReactElement {
       <ListRow
         icon={pushEnabled ? Bell : BellOff}
         title={t('settings.notifications')}
-        subtitle={t('settings.notificationsHint')}
+        subtitle={t(
+          pushEnabled && isDenied ? 'settings.notificationsBlocked' : 'settings.notificationsHint',
+        )}
         trailing={<SwitchIndicator isOn={pushEnabled} />}
       />
     </Touchable>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Plug from 'lucide-react-native/icons/plug';
+import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,6 +42,13 @@ export function WorkspaceGroup(): ReactElement {
         subtitle={t('settings.templatesHint')}
         hasChevron
         onPress={() => navigation.navigate('Templates')}
+      />
+      <ListRow
+        icon={Store}
+        title={t('settings.shop.title')}
+        subtitle={t('settings.shop.hint')}
+        hasChevron
+        onPress={() => navigation.navigate('ShopDetails')}
       />
       <SubscriptionRow />
     </ListGroup>

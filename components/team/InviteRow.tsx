@@ -50,11 +50,13 @@ export function InviteRow({ invite }: { invite: Invite }): ReactElement {
       <ListRow
         leading={<IconTile icon={Mail} tone="neutral" size={40} />}
         title={invite.email}
+        isSingleLine
         subtitle={t(`team.invites.${state}Hint`, {
           role: t(`team.roles.${invite.role}`),
           time: formatRelativeTime(invite.expiresAt, now),
         })}
         trailing={<Badge label={t(`team.invites.${state}`)} tone={STATE_TONES[state]} />}
+        hasChevron
         disabled={revokeMutation.isPending}
         onPress={openSheet}
       />

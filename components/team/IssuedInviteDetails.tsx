@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { IssuedInvite } from '@/domain/callables/team';
-import { useShareText } from '@/hooks/team/useShareText';
 import { useCopyText } from '@/hooks/useCopyText';
+import { useShareText } from '@/hooks/useShareText';
 import { formatDate } from '@/lib/formatDates';
 
 import { Banner } from '../ui/Banner';
@@ -26,7 +26,15 @@ export function IssuedInviteDetails({ invite }: { invite: IssuedInvite }): React
         <Text variant="control" color="on-panel-muted">
           {t('account.join.code')}
         </Text>
-        <Text selectable variant="title" weight="semibold" color="on-panel" className="text-center">
+        <Text
+          selectable
+          adjustsFontSizeToFit
+          numberOfLines={1}
+          variant="title"
+          weight="semibold"
+          color="on-panel"
+          className="text-center"
+        >
           {code}
         </Text>
         <Text variant="caption" color="on-panel-muted" className="text-center">

@@ -49,6 +49,7 @@ export function MemberRow({ member, isLastAdmin }: MemberRowProps): ReactElement
         leading={<Avatar name={name} size={40} />}
         title={isOwnRecord ? t('team.ownName', { name }) : name}
         subtitle={email}
+        isSingleLine
         trailing={
           isPending ? (
             <ActivityIndicator color={colors.accent} />
@@ -56,6 +57,7 @@ export function MemberRow({ member, isLastAdmin }: MemberRowProps): ReactElement
             <Badge label={t(`team.roles.${role}`)} tone={ROLE_TONES[role]} />
           )
         }
+        hasChevron
         disabled={isPending}
         onPress={() => setIsSheetOpen(true)}
       />

@@ -33,7 +33,7 @@ export function Banner({
       className="flex-row flex-wrap items-center justify-end gap-x-3 rounded-field px-3"
       style={{ backgroundColor: colors[background] }}
     >
-      <View className="max-w-full grow flex-row gap-2.5 py-2.5">
+      <View className="max-w-full grow flex-row items-center gap-2.5 py-2.5">
         <Icon icon={icon} size={18} color={foreground} />
         <Text variant="control" weight="regular" color={foreground} className="shrink">
           {message}

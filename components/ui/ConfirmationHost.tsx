@@ -15,7 +15,7 @@ export function ConfirmationHost(): ReactElement | null {
   if (confirmation === null) {
     return null;
   }
-  const { title, message, confirmLabel, isDestructive, onConfirm } = confirmation;
+  const { title, message, confirmLabel, cancelLabel, isDestructive, onConfirm } = confirmation;
 
   function handleConfirm(): void {
     closeConfirmation();
@@ -49,7 +49,11 @@ export function ConfirmationHost(): ReactElement | null {
             onPress={handleConfirm}
             className="mt-3"
           />
-          <Button variant="link" label={t('common.cancel')} onPress={closeConfirmation} />
+          <Button
+            variant="link"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={closeConfirmation}
+          />
         </View>
       </ScrollView>
     </Modal>

@@ -9,6 +9,7 @@ const VARIANTS = {
   surface: { className: 'bg-surface', color: 'text' },
   tinted: { className: 'bg-accent-tint', color: 'accent' },
   solid: { className: 'bg-accent', color: 'on-accent' },
+  destructive: { className: 'bg-error', color: 'surface' },
   panel: { className: 'bg-panel-chip', color: 'on-panel' },
   plain: { className: 'bg-transparent', color: 'muted' },
 } as const;

@@ -20,7 +20,7 @@ export function IntroPanel({ icon, title, message }: IntroPanelProps): ReactElem
   return (
     <SagePanel className="flex-row items-center gap-3.5 rounded-card p-[18px]">
       {!isNarrow && <IconTile icon={icon} tone="panel" size={48} />}
-      <View className="flex-1 gap-0.5">
+      <View aria-live="polite" className="flex-1 gap-0.5">
         <Text role="heading" variant="heading" color="on-panel">
           {title}
         </Text>

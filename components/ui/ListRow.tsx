@@ -13,6 +13,8 @@ const ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 px-3.5 py-2.5';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Truncates title and subtitle, for addresses that would otherwise break mid-word. */
+  isSingleLine?: boolean;
   icon?: IconSource;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -27,6 +29,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  isSingleLine,
   icon,
   leading,
   trailing,
@@ -41,11 +44,15 @@ export function ListRow({
       {leading}
       {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : undefined} />}
       <View className="flex-1">
-        <Text weight="medium" color={isDestructive ? 'error' : 'text'} numberOfLines={2}>
+        <Text
+          weight="medium"
+          color={isDestructive ? 'error' : 'text'}
+          numberOfLines={isSingleLine ? 1 : 2}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="muted" numberOfLines={3}>
+          <Text variant="caption" color="muted" numberOfLines={isSingleLine ? 1 : 3}>
             {subtitle}
           </Text>
         )}

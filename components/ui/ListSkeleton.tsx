@@ -3,11 +3,13 @@ import { View } from 'react-native';
 
 import { Skeleton } from './Skeleton';
 
+const ROW_COUNT = 7;
+
 /** The loading state of a list of people. */
-export function ListSkeleton({ rowCount = 7 }: { rowCount?: number }): ReactElement {
+export function ListSkeleton(): ReactElement {
   return (
     <Skeleton>
-      {Array.from({ length: rowCount }, (_, index) => (
+      {Array.from({ length: ROW_COUNT }, (_, index) => (
         <View
           key={index}
           className="min-h-row w-full max-w-readable flex-row items-center gap-3.5 self-center px-4"

@@ -17,9 +17,10 @@ export function LoadError({
   onRetry: () => unknown;
 }): ReactElement {
   const { t } = useTranslation();
+  const errorCode = getErrorCode(error);
   const action = { label: t('common.retry'), onPress: onRetry };
 
-  if (getErrorCode(error) === 'no_connection') {
+  if (errorCode === 'no_connection') {
     return (
       <EmptyState
         icon={WifiOff}
@@ -35,7 +36,7 @@ export function LoadError({
       icon={CircleAlert}
       tone="error"
       title={t('common.loadErrorTitle')}
-      message={getErrorText(error)}
+      message={errorCode === 'permission_denied' ? t('common.accessChanged') : getErrorText(error)}
       action={action}
     />
   );

@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsNarrow } from '@/hooks/useIsNarrow';
+
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
@@ -16,6 +18,7 @@ interface SearchFieldProps {
 
 export function SearchField({ placeholder, value, onChangeText }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
 
   return (
     <View className="min-h-touch flex-row items-center rounded-field bg-canvas pl-3.5">
@@ -23,7 +26,7 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
       <TextInput
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        placeholder={isNarrow ? t('common.search') : placeholder}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

@@ -1,23 +1,18 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { useToastPosition } from '@/hooks/useToastPosition';
 import { hideToast, useToastStore } from '@/stores/toastStore';
 
-import { Button } from './Button';
-import { Icon } from './Icon';
+import { Banner } from './Banner';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
 
 const CONFIRMATION_DURATION_MS = 2500;
 const READING_DURATION_MS = 6000;
-/** Clears the conversation's header. At the bottom, a toast would hide the newest message. */
-const TOP_OFFSET = 116;
 
 const TONE_CLASS_NAMES = {
   accent: 'border-accent bg-accent-tint',
@@ -28,13 +23,12 @@ const TONE_CLASS_NAMES = {
 export function ToastHost(): ReactElement | null {
   const { t } = useTranslation();
   const toast = useToastStore((state) => state.toast);
-  const { top } = useSafeAreaInsets();
+  const position = useToastPosition();
 
   useEffect(() => {
     if (toast === null) {
       return;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const needsReading = toast.action !== undefined || toast.tone !== undefined;
     const timer = setTimeout(
       hideToast,
@@ -54,20 +48,19 @@ export function ToastHost(): ReactElement | null {
   }
 
   return (
-    <View
-      className="absolute w-full max-w-readable self-center px-4"
-      style={{ top: top + TOP_OFFSET }}
-    >
-      <Animated.View key={message} entering={FadeInUp.duration(180)}>
+    <View className="absolute w-full max-w-readable self-center px-4" style={position}>
+      <Animated.View key={message} entering={FadeIn.duration(180)}>
         <View
-          role="alert"
-          className={`min-h-field flex-row items-center gap-2.5 rounded-card border pl-3.5 pr-1 shadow-md ${TONE_CLASS_NAMES[tone]}`}
+          className={`min-h-field flex-row items-center rounded-card border px-1 shadow-md ${TONE_CLASS_NAMES[tone]}`}
         >
-          <Icon icon={tone === 'accent' ? CircleCheck : CircleAlert} color={tone} />
-          <Text variant="control" className="flex-1 py-2">
-            {message}
-          </Text>
-          {action && <Button variant="link" label={action.label} onPress={runAction} />}
+          <View className="flex-1 py-1">
+            <Banner
+              tone={tone}
+              icon={tone === 'accent' ? CircleCheck : undefined}
+              message={message}
+              action={action && { label: action.label, onPress: runAction }}
+            />
+          </View>
           <IconButton variant="plain" icon={X} label={t('common.dismiss')} onPress={hideToast} />
         </View>
       </Animated.View>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Channel } from '@/domain/models/channel';
 import { formatAddress } from '@/domain/rules/addresses';
+import { useLastChannelActivity } from '@/hooks/channels/useLastChannelActivity';
 
 import { WebhookFields } from './WebhookFields';
 import { WebhookGuide } from './WebhookGuide';
@@ -21,21 +22,13 @@ import { Text } from '../ui/Text';
 export function ConnectionDetails({ channel }: { channel: Channel }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isPending = channel.state === 'pending';
+  const hasMessages = useLastChannelActivity('whatsapp') !== null;
 
   return (
     <>
       <OfflineNotice />
-      {channel.state === 'pending' ? (
-        <WebhookGuide />
-      ) : (
-        <>
-          <Card className="gap-2.5 p-3.5">
-            <Text>{t('whatsappSetup.webhook.subscribeReminder')}</Text>
-            <WebhookFields />
-          </Card>
-          <WebhookValues />
-        </>
-      )}
+      {isPending && <WebhookGuide />}
       <ListGroup>
         <ListRow
           hasChevron
@@ -52,6 +45,13 @@ export function ConnectionDetails({ channel }: { channel: Channel }): ReactEleme
           onPress={() => navigation.navigate('Templates')}
         />
       </ListGroup>
+      {!isPending && !hasMessages && (
+        <Card className="gap-2.5 p-3.5">
+          <Text>{t('whatsappSetup.webhook.subscribeReminder')}</Text>
+          <WebhookFields />
+        </Card>
+      )}
+      {!isPending && <WebhookValues />}
       <DisconnectChannelButton channelType="whatsapp" />
     </>
   );

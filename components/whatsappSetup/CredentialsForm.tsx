@@ -17,12 +17,13 @@ import { FormTextField } from '../ui/FormTextField';
 import { OfflineNotice } from '../ui/OfflineNotice';
 import { PASSWORD_INPUT_PROPS } from '../ui/TextField';
 
+const TOKEN_FIELD = { name: 'accessToken', icon: KeyRound, isSecret: true } as const;
+
 /** In the order in which Meta's dashboard shows them. */
-const FIELDS = [
+const ACCOUNT_FIELDS = [
   { name: 'phoneNumberId', icon: Hash, isSecret: false },
   { name: 'accountId', icon: Building, isSecret: false },
   { name: 'appSecret', icon: Lock, isSecret: true },
-  { name: 'accessToken', icon: KeyRound, isSecret: true },
 ] as const;
 
 interface CredentialsFormProps {
@@ -37,13 +38,27 @@ export function CredentialsForm({ channel, onSaved }: CredentialsFormProps): Rea
     channel,
     onSaved,
   );
+  const isTokenRefused =
+    channel?.lastError === 'whatsapp_token_invalid' ||
+    channel?.lastError === 'whatsapp_permission_missing';
+  const fields = isTokenRefused
+    ? [TOKEN_FIELD, ...ACCOUNT_FIELDS]
+    : [...ACCOUNT_FIELDS, TOKEN_FIELD];
+
+  function getPlaceholder(field: (typeof fields)[number]): string | undefined {
+    if (isTokenRefused && field === TOKEN_FIELD) {
+      return t('whatsappSetup.newToken');
+    }
+    return field.isSecret && hasStoredSecrets ? t('channels.secretKept') : undefined;
+  }
 
   return (
     <>
       <OfflineNotice />
       <MetaDashboardButton />
-      {FIELDS.map(({ name, icon, isSecret }, index) => {
-        const nextField = FIELDS[index + 1];
+      {fields.map((field, index) => {
+        const { name, icon, isSecret } = field;
+        const nextField = fields[index + 1];
         return (
           <FormTextField
             key={name}
@@ -53,7 +68,7 @@ export function CredentialsForm({ channel, onSaved }: CredentialsFormProps): Rea
             icon={icon}
             label={t(`whatsappSetup.fields.${name}.label`)}
             hint={t(`whatsappSetup.fields.${name}.hint`)}
-            placeholder={isSecret && hasStoredSecrets ? t('whatsappSetup.secretKept') : undefined}
+            placeholder={getPlaceholder(field)}
             autoComplete="off"
             enterKeyHint={nextField ? 'next' : 'done'}
             submitBehavior={nextField ? 'submit' : 'blurAndSubmit'}

@@ -1,23 +1,11 @@
-import { openURL } from 'expo-linking';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showErrorToast } from '@/stores/toastStore';
-
-import { Button } from '../ui/Button';
+import { ExternalLinkButton } from '../ui/ExternalLinkButton';
 
 const META_DASHBOARD_URL = 'https://developers.facebook.com/apps';
 
 export function MetaDashboardButton(): ReactElement {
   const { t } = useTranslation();
-
-  return (
-    <Button
-      variant="secondary"
-      icon={ExternalLink}
-      label={t('whatsappSetup.openDashboard')}
-      onPress={() => void openURL(META_DASHBOARD_URL).catch(showErrorToast)}
-    />
-  );
+  return <ExternalLinkButton label={t('whatsappSetup.openDashboard')} url={META_DASHBOARD_URL} />;
 }

@@ -5,17 +5,14 @@ import { View } from 'react-native';
 import { MetaDashboardButton } from './MetaDashboardButton';
 import { WebhookFields } from './WebhookFields';
 import { WebhookValues } from './WebhookValues';
+import { StepNumber } from '../ui/StepNumber';
 import { Text } from '../ui/Text';
 
 function Instruction({ position, text }: { position: number; text: string }): ReactElement {
   return (
     <View className="flex-row items-start gap-3 pt-1">
-      <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-accent-tint">
-        <Text variant="label" color="accent">
-          {position}
-        </Text>
-      </View>
-      <Text className="min-w-0 flex-1 pt-0.5">{text}</Text>
+      <StepNumber value={position} />
+      <Text className="min-w-0 flex-1 pt-1">{text}</Text>
     </View>
   );
 }

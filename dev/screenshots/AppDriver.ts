@@ -112,15 +112,15 @@ export class AppDriver {
     await this.press('signIn.submit');
   }
 
-  /** The split view keeps the tabs beside the conversation, and has no back button. */
-  async leaveConversation(): Promise<void> {
+  /** The split view keeps the tabs beside its detail pane, and has no back button. */
+  async returnToList(): Promise<void> {
     if (this.device.viewport.width < TABLET_MIN_WIDTH) {
       await this.press('common.back');
     }
   }
 
   async switchConversation(contactName: string): Promise<void> {
-    await this.leaveConversation();
+    await this.returnToList();
     await this.fill('inbox.search', contactName);
     await this.waitForIdleDom();
     await this.press(new RegExp(`^${contactName}`));

@@ -46,6 +46,12 @@ export const createWorkspaceContract = {
   responseSchema: emptySchema,
 } satisfies CallableContract;
 
+export const updateWorkspaceContract = {
+  name: 'updateWorkspace',
+  requestSchema: createWorkspaceContract.requestSchema.pick({ name: true, defaultCountry: true }),
+  responseSchema: emptySchema,
+} satisfies CallableContract;
+
 /** Repeating a request that succeeded changes nothing. */
 export const acceptInviteContract = {
   name: 'acceptInvite',

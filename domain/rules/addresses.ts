@@ -76,7 +76,9 @@ export function parseTypedPhone(input: string, defaultCountry: CountryCode): str
   }
   const number = replaceLegacyMobileFormat(parsed.number);
   const reparsed = parsePhoneNumberFromString(number);
-  return reparsed?.number === number && reparsed.isPossible() ? number : null;
+  // Another country's national number often has a possible length too, so its digits are checked.
+  const isAccepted = text.startsWith('+') ? reparsed?.isPossible() : reparsed?.isValid();
+  return reparsed?.number === number && isAccepted ? number : null;
 }
 
 export function parseTypedAddress(

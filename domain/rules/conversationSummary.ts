@@ -1,5 +1,6 @@
 import { startOfSecond } from 'date-fns/startOfSecond';
 
+import { isReplySubject } from './replySubject';
 import { getWindowChanges } from './whatsappWindow';
 import type { Conversation, EntryPreview } from '../models/conversation';
 import type { Message } from '../models/message';
@@ -29,14 +30,25 @@ export function createSnippet(text: string): string {
   return characters.slice(0, SNIPPET_LENGTH).join('');
 }
 
+/** A mail's text begins with a greeting, so a customer's new subject comes first. */
+function createMessageSnippet({ direction, subject, body, quoteStartIndex }: Message): string {
+  const subjectSnippet = createSnippet(subject ?? '');
+  const textSnippet = createSnippet(body.slice(0, quoteStartIndex ?? undefined));
+  const hasNewSubject =
+    direction === 'inbound' && subjectSnippet !== '' && !isReplySubject(subjectSnippet);
+  if (hasNewSubject && textSnippet !== '') {
+    return createSnippet(`${subjectSnippet} – ${textSnippet}`);
+  }
+  return textSnippet || subjectSnippet;
+}
+
 export function createMessagePreview(message: Message): EntryPreview {
-  const visibleText = message.body.slice(0, message.quoteStartIndex ?? undefined);
   return {
     id: message.id,
     kind: message.content?.type ?? message.attachments[0]?.kind ?? 'text',
     channel: message.channel,
     direction: message.direction,
-    snippet: createSnippet(visibleText) || createSnippet(message.subject ?? ''),
+    snippet: createMessageSnippet(message),
     authorAgentId: message.authorAgentId,
     storedAt: message.storedAt,
   };

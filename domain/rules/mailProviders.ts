@@ -43,12 +43,6 @@ export const MAIL_PROVIDERS: MailProvider[] = [
     ...createServers('imap.gmail.com', 'smtp.gmail.com'),
   },
   {
-    name: 'Microsoft 365',
-    domains: ['outlook.com', 'outlook.de', 'hotmail.com', 'hotmail.de', 'live.com', 'live.de'],
-    login: 'unsupported',
-    ...createServers('', ''),
-  },
-  {
     name: 'IONOS',
     domains: [],
     login: 'mailbox',
@@ -77,6 +71,12 @@ export const MAIL_PROVIDERS: MailProvider[] = [
     domains: ['icloud.com', 'me.com'],
     login: 'apple',
     ...createServers('imap.mail.me.com', 'smtp.mail.me.com', 'starttls'),
+  },
+  {
+    name: 'Microsoft 365',
+    domains: ['outlook.com', 'outlook.de', 'hotmail.com', 'hotmail.de', 'live.com', 'live.de'],
+    login: 'unsupported',
+    ...createServers('', ''),
   },
   OTHER_MAIL_PROVIDER,
 ];

@@ -6,6 +6,10 @@ export function toSingleLine(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 
+export function isReplySubject(subject: string): boolean {
+  return REPLY_PREFIX_PATTERN.test(toSingleLine(subject));
+}
+
 function removeReplyPrefixes(subject: string): string {
   return toSingleLine(subject).replace(REPLY_PREFIX_PATTERN, '');
 }

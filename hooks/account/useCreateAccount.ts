@@ -8,11 +8,11 @@ const newCredentialsSchema = credentialsSchema.extend({
   password: credentialsSchema.shape.password.min(MIN_PASSWORD_LENGTH, 'weak_password'),
 });
 
-export function useCreateAccount(): FormMutation<Credentials> {
+export function useCreateAccount(typedEmail: string): FormMutation<Credentials> {
   const { auth } = useServices();
   return useFormMutation({
     schema: newCredentialsSchema,
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: typedEmail, password: '' },
     submitValues: ({ email, password }) => auth.createAccount(email, password),
   });
 }

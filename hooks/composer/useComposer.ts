@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Attachment } from '@/domain/models/attachment';
 import type { Recipient } from '@/domain/models/conversation';
-import { getDefaultRecipient, hasRecipient } from '@/domain/rules/recipients';
+import { getDefaultRecipient, hasRecipient, isSameRecipient } from '@/domain/rules/recipients';
 import { createReplySubject } from '@/domain/rules/replySubject';
 import {
   EMPTY_DRAFTS,
@@ -30,6 +30,8 @@ export interface ComposerState extends ReplyRules {
   draft: Draft;
   /** Null for a contact that can only be called. */
   recipient: Recipient | null;
+  /** True while a draft keeps the reply from the recipient that the conversation was opened for. */
+  isRecipientFromDraft: boolean;
   /** Null unless the reply is an e-mail. */
   subject: string | null;
   setMode: (mode: ComposerMode) => void;
@@ -72,6 +74,10 @@ export function useComposer({ details, initialRecipient }: ComposerOptions): Com
     details,
     draft: drafts[mode],
     recipient,
+    isRecipientFromDraft:
+      selectedRecipient === initialRecipient &&
+      draftRecipient !== null &&
+      !isSameRecipient(draftRecipient, selectedRecipient),
     subject:
       mode === 'reply' && recipient?.channel === 'email'
         ? (drafts.reply.subject ?? defaultSubject)

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 
-import { writeDraft, type Draft } from '@/services/cache/drafts';
+import { isDraftEmpty, writeDraft, type Draft } from '@/services/cache/drafts';
 import { setDraft } from '@/stores/draftStore';
 import { showErrorToast } from '@/stores/toastStore';
 
@@ -11,7 +11,8 @@ export function useSaveDraft(conversationId: string): (draft: Draft) => void {
   const { cache } = useServices();
   const hasChanged = useRef(false);
 
-  // Each keystroke is stored, but the inbox reads its rows again only when the composer closes.
+  // Each keystroke is stored, but the inbox reads its rows again only when the composer closes or
+  // the draft is cleared.
   useEffect(
     () => () => {
       if (hasChanged.current) {
@@ -25,7 +26,9 @@ export function useSaveDraft(conversationId: string): (draft: Draft) => void {
     hasChanged.current = true;
     setDraft(conversationId, draft);
     cache
-      .write([], (database) => writeDraft(database, conversationId, draft))
+      .write(isDraftEmpty(draft) ? ['drafts'] : [], (database) =>
+        writeDraft(database, conversationId, draft),
+      )
       .catch(showErrorToast);
   };
 }

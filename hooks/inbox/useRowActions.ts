@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import Mail from 'lucide-react-native/icons/mail';
-import MailOpen from 'lucide-react-native/icons/mail-open';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +14,8 @@ import { useMember } from '../session/useMember';
 
 const ACTION_STYLES = {
   take: { icon: UserRoundCheck, tone: 'accent' },
-  markRead: { icon: MailOpen, tone: 'email' },
-  markUnread: { icon: Mail, tone: 'email' },
+  markRead: { icon: CheckCheck, tone: 'neutral' },
+  markUnread: { icon: Mail, tone: 'neutral' },
   close: { icon: Check, tone: 'solid' },
   reopen: { icon: RotateCcw, tone: 'solid' },
 } as const;

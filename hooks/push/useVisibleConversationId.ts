@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
 
+import { getActiveTab, hasConversationPane } from '@/lib/tabs';
 import { useInboxStore } from '@/stores/inboxStore';
 
 const conversationRouteSchema = z.object({
@@ -20,9 +21,8 @@ export function useVisibleConversationId(): string | null {
     [navigation],
   );
 
-  const isSplitViewOnTop = topRoute === undefined || topRoute.name === 'Tabs';
-  const target = isSplitViewOnTop
-    ? selection
-    : conversationRouteSchema.safeParse(topRoute).data?.params;
-  return target?.conversationId ?? null;
+  if (topRoute === undefined || topRoute.name === 'Tabs') {
+    return hasConversationPane(getActiveTab(topRoute)) ? (selection?.conversationId ?? null) : null;
+  }
+  return conversationRouteSchema.safeParse(topRoute).data?.params.conversationId ?? null;
 }

@@ -73,7 +73,9 @@ function showsUnstartedRows(filter: InboxFilter): boolean {
   return filter.status === 'open' && filter.channel === null && !isSearching(filter);
 }
 
-async function readWorkspaceContent(database: Database): Promise<InboxPage['workspaceContent']> {
+export async function readWorkspaceContent(
+  database: Database,
+): Promise<InboxPage['workspaceContent']> {
   const conversationState = await readSyncState(database, CONVERSATION_STREAM_KEY);
   const contactState = await readSyncState(database, CONTACT_STREAM_KEY);
   if (conversationState === null || contactState === null) {

@@ -32,7 +32,7 @@ it('creates a contact and an open conversation for an unknown address', async ()
     {
       status: 'open',
       unreadCount: 1,
-      lastEntry: { snippet: 'Where is my order?' },
+      lastEntry: { snippet: 'Order 10517 – Where is my order?' },
       emailThread: { subject: 'Order 10517', messageIds: [messageId] },
     },
   ]);

@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildContactIdentity } from '@/domain/models/contact';
@@ -197,7 +197,16 @@ describe('an incoming call', () => {
     await emitCallEvent(shop, CONNECTED);
 
     expect(shop.services.calls.answerCount).toBe(1);
-    expect(screen.getByRole('button', { name: 'Hang up' })).toBeEnabled();
+    expect(await screen.findByRole('button', { name: 'Hang up', disabled: false })).toBeVisible();
+  });
+
+  it('cannot be ended by the second tap of a double tap on Answer', async () => {
+    await emitCallEvent(shop, { type: 'incoming', number: CUSTOMER_NUMBER });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Answer' }));
+    act(() => shop.services.calls.emitEvent(CONNECTED));
+
+    expect(screen.getByRole('button', { name: 'Hang up' })).toBeDisabled();
   });
 
   it('says so when a colleague was faster', async () => {

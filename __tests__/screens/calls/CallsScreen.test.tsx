@@ -133,7 +133,7 @@ describe('Log a call', () => {
     await pressElement('radio', 'We did');
     await pressElement('radio', 'Yesterday');
     await fillField('Time', '14.30');
-    await fillField('Minutes (optional)', '2,5');
+    await fillField('Duration (min)', '2,5');
     await pressButton('Save call');
 
     expect(await screen.findByText('Call saved to the conversation')).toBeVisible();
@@ -147,7 +147,7 @@ describe('Log a call', () => {
 
   it('names each invalid field', async () => {
     await fillField('Time', '25:00');
-    await fillField('Minutes (optional)', '121');
+    await fillField('Duration (min)', '121');
     await pressButton('Save call');
 
     expect(await screen.findByText('Enter a time like 14:30.')).toBeVisible();

@@ -154,7 +154,7 @@ describe('EmailSetupScreen', () => {
     const { services } = await openStoredForm();
     await fillField('Sender name', 'Nordlicht Team');
 
-    await pressButton('Disconnect E-mail');
+    await pressButton('Disconnect mailbox');
     await pressButton('Disconnect');
 
     expect(await screen.findByRole('heading', { name: 'Channel Setup' })).toBeVisible();
@@ -169,6 +169,6 @@ describe('EmailSetupScreen', () => {
     act(() => services.connectivity.setOnline(false));
 
     expect(await screen.findByRole('button', { name: 'Test and save' })).toBeDisabled();
-    expect(screen.getByRole('button', { name: 'Disconnect E-mail' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Disconnect mailbox' })).toBeDisabled();
   });
 });

@@ -17,6 +17,9 @@ export function createContactShop(...contacts: Contact[]) {
     const contact =
       documents.get(getWorkspacePath(WORKSPACE_ID, 'contacts', contactId)) ??
       buildTestContact({ id: contactId, name: '' });
+    if (contact.mergedIntoId !== null) {
+      return saveContact({ contactId: contact.mergedIntoId, initialFields, fields });
+    }
     const edited = applyContactEdit(contact, initialFields ?? EMPTY_CONTACT_FIELDS, fields);
     return { contactIds: [shop.putDocument('contacts', edited).id], conversationIds: [] };
   }

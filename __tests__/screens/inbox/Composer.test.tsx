@@ -28,6 +28,19 @@ async function sendReply(text: string) {
 }
 
 describe('replies', () => {
+  it('says so when a draft keeps another channel than the chosen one', async () => {
+    const identities = [WHATSAPP_RECIPIENT, EMAIL_RECIPIENT].map((recipient) =>
+      buildContactIdentity(recipient),
+    );
+    await openTestConversation({ contact: { identities } });
+    await fillField('Reply', 'Half a thought');
+    await pressButton(/^Open contact/);
+
+    await pressButton(/^Write an e-mail/);
+
+    expect(await screen.findByText(/unsent draft to another address/)).toBeVisible();
+  });
+
   it('answers an e-mail by e-mail, under its subject', async () => {
     const { listSends } = await openTestConversation({
       messages: [{ channel: 'email', subject: 'AW: Order 7' }],
@@ -201,6 +214,21 @@ describe('templates', () => {
     await pressButton(/Follow-up/);
 
     expect(screen.getByLabelText('Reply')).toHaveDisplayValue(/^Hi Mara, we have an answer/);
+  });
+
+  it('does not send on the second tap of a double tap on Insert', async () => {
+    await openTestConversation(
+      {},
+      createShopWithTemplate({ body: 'Order {{order_number}} left.' }),
+    );
+    await pressButton('Templates');
+    await pressButton(/Follow-up/);
+    await fillField('Order number', '10517');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Insert' }));
+
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+    expect(await screen.findByRole('button', { name: 'Send', disabled: false })).toBeVisible();
   });
 
   it('waits for every placeholder before it sends an approved template', async () => {

@@ -82,6 +82,15 @@ describe('the list', () => {
     ).toBeVisible();
   });
 
+  it('says how long a customer has waited once the message is read', async () => {
+    putConversation(shop, { messages: [{ createdAt: Date.now() - 2.5 * 3_600_000 }] });
+    shop.patchDocument('conversations/mara_1', { unreadCount: 0 });
+
+    renderApp(shop.services);
+
+    expect(await screen.findByText('2 h')).toBeVisible();
+  });
+
   it('warns when an unanswered WhatsApp window is about to end', async () => {
     putConversation(shop, { messages: [{ createdAt: Date.now() - 22.5 * 3_600_000 }] });
 
@@ -131,7 +140,7 @@ describe('the list', () => {
 
     await pressElement('radio', 'Pending');
 
-    expect(await screen.findByText('No pending conversations here')).toBeVisible();
+    expect(await screen.findByText('No pending conversations')).toBeVisible();
   });
 
   it('has its own text for an empty search', async () => {
@@ -223,6 +232,25 @@ describe('on a tablet', () => {
     expect(await screen.findByLabelText('Reply')).toHaveDisplayValue('');
 
     await pressButton(/^Mara Keller/);
+    expect(await screen.findByLabelText('Reply')).toHaveDisplayValue('For Mara');
+  });
+
+  it('shows a contact beside the contact list', async () => {
+    await pressElement('tab', 'Contacts');
+    await screen.findByText('Select a contact');
+
+    await pressButton(/^Paul Dietrich/);
+
+    expect(await screen.findByText('Reach Paul')).toBeVisible();
+    expect(screen.getByRole('button', { name: /^Paul Dietrich/, selected: true })).toBeVisible();
+  });
+
+  it('returns to the selected conversation from another tab', async () => {
+    await pressElement('tab', 'Settings');
+    await waitFor(() => expect(screen.queryByLabelText('Reply')).toBeNull());
+
+    await pressElement('tab', /^Inbox/);
+
     expect(await screen.findByLabelText('Reply')).toHaveDisplayValue('For Mara');
   });
 

@@ -83,7 +83,7 @@ describe('registration', () => {
     renderApp(shop.services);
     await pressElement('tab', 'Settings');
 
-    expect(await screen.findByRole('button', { name: 'Open settings' })).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Open device settings' })).toBeVisible();
   });
 });
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeSubscriptionState } from '@/dev/fakes/FakeSubscriptionState';
-import { deleteAccountContract } from '@/domain/callables/accounts';
+import { deleteAccountContract, updateWorkspaceContract } from '@/domain/callables/accounts';
 import { AppError } from '@/domain/errors';
 import { getAgentPath, getWorkspacePath } from '@/domain/paths';
 
@@ -39,6 +39,32 @@ describe('Settings', () => {
     await screen.findByRole('heading', { name: 'Settings' });
     expect(await screen.findByText('Jonas Roth')).toBeVisible();
     expect(getStoredAgent()).toMatchObject({ displayName: 'Jonas Roth' });
+  });
+
+  it('mails a link to change the password', async () => {
+    const { services, agent } = await openSettings();
+    await pressButton('Edit profile');
+
+    await pressButton(/^Change password/);
+
+    await screen.findByText(`Link sent to ${agent.email}`);
+    expect(services.auth.passwordResetEmails).toEqual([agent.email]);
+  });
+
+  it("lets an admin change the shop's name and country", async () => {
+    const { services } = await openSettings({ agent: { role: 'admin' } });
+    await pressButton(/^Shop details/);
+    await fillField('Shop name', 'Keramik Lena');
+    await pressButton(/^Country/);
+    await fillField('Search countries', 'Austria');
+    await pressElement('radio', /Austria/);
+
+    await pressButton('Save');
+
+    await screen.findByText('Shop details saved');
+    expect(services.functions.listRequests(updateWorkspaceContract)).toEqual([
+      { name: 'Keramik Lena', defaultCountry: 'AT' },
+    ]);
   });
 
   it('turns notifications off', async () => {

@@ -127,6 +127,7 @@ export const CALLABLE_ACCESS: Record<string, CallableAccess> = {
     }),
     foreignErrorCode: null,
   },
+  updateWorkspace: { level: 'admin' },
 };
 
 export function listCallableNames(...levels: CallableAccess['level'][]) {

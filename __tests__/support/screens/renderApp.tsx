@@ -13,7 +13,7 @@ export function renderApp(services: Services) {
 }
 
 export async function pressElement(role: string, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
+  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 export function pressButton(name: string | RegExp) {

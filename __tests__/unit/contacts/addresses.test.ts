@@ -43,6 +43,10 @@ it.each([
   expect(parseTypedPhone(input, 'DE')).toBeNull();
 });
 
+it("rejects another country's national number although its length is possible", () => {
+  expect(parseTypedPhone('0171 234567', 'US')).toBeNull();
+});
+
 it.each([
   ' Mara@Example.TEST ',
   '\u200emara@example.test\u200f',

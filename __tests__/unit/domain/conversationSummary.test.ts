@@ -73,6 +73,15 @@ it('leaves a collapsed quote out of the snippet', () => {
   expect(createMessagePreview(message).snippet).toBe('Thanks!');
 });
 
+it.each([
+  ['Order 10517', 'Order 10517 – Dear team'],
+  ['AW: Order 10517', 'Dear team'],
+])('previews a mail with the subject "%s" as "%s"', (subject, expectedSnippet) => {
+  const message = buildTestMessage({ channel: 'email', subject, body: 'Dear team' });
+
+  expect(createMessagePreview(message).snippet).toBe(expectedSnippet);
+});
+
 it('does not cut a snippet inside an emoji', () => {
   expect(createSnippet(`a${'🌻'.repeat(200)}`)).toBe(`a${'🌻'.repeat(139)}`);
 });

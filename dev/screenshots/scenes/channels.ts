@@ -31,7 +31,7 @@ export const CHANNEL_SEQUENCES: SceneSequence[] = [
       defineScene('whatsapp-credentials', (app) => app.press('channels.action.updateToken')),
       defineScene('email', (app) => app.press('common.back', 'common.channel.email')),
       defineScene('phone', (app) => app.press('common.back', 'common.channel.phone')),
-      defineScene('disconnect-dialog', (app) => app.press('channels.disconnect.action')),
+      defineScene('disconnect-dialog', (app) => app.press('channels.disconnect.action.phone')),
       defineScene('offline', async (app) => {
         await app.press('common.cancel', 'common.back');
         await app.setOffline(true);

@@ -15,7 +15,7 @@ export const CONTACT_SEQUENCES: SceneSequence[] = [
         await app.press(/^Maximiliane/);
       }),
       defineScene('detail', async (app) => {
-        await app.press('common.back');
+        await app.returnToList();
         await app.fill('contacts.list.search', 'Mara');
         await app.press(/^Mara Keller/);
       }),

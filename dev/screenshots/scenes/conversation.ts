@@ -33,6 +33,7 @@ const RARE_ENTRY_CONVERSATION: DemoConversation = {
       ],
     }),
     buildDemoMessage('whatsapp', 5, 'jonas', 'Could you send a photo?', {
+      id: 'failed-reply',
       status: 'failed',
       error: 'window_closed',
     }),

@@ -11,6 +11,7 @@ export const SETTINGS_SEQUENCES: SceneSequence[] = [
         await app.press('common.tabs.Settings');
       }),
       defineScene('profile', (app) => app.press('settings.editProfile')),
+      defineScene('shop-details', (app) => app.press('common.back', 'settings.shop.title')),
       defineScene('language-sheet', (app) => app.press('common.back', 'settings.language')),
       defineScene('account', async (app) => {
         await app.press('common.close');
