@@ -46,7 +46,7 @@ export function selectConversation(selection: ConversationTarget | null): void {
   useInboxStore.setState({ selection });
 }
 
-export function selectContact(selectedContactId: string): void {
+export function selectContact(selectedContactId: string | null): void {
   useInboxStore.setState({ selectedContactId });
 }
 

@@ -16,7 +16,7 @@ export const USER_ID_IDENTITY = buildContactIdentity({
   providerUserIds: [USER_ID],
 });
 
-export function buildTestContact(fields: Partial<Contact> = {}) {
+export function buildMinimalContact(fields: Partial<Contact> = {}) {
   return buildContact({
     id: 'mara',
     workspaceId: 'nordlicht',

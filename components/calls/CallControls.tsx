@@ -14,8 +14,9 @@ import { closeCall, type Call } from '@/stores/callStore';
 import { CallControlButton } from './CallControlButton';
 
 /** It takes the place of Answer. */
-function HangUpButton({ onPress }: { onPress: () => void }): ReactElement {
+function HangUpButton({ call }: { call: Call }): ReactElement {
   const { t } = useTranslation();
+  const { hangUp } = useCallControls(call);
   const isGuarded = useDoubleTapGuard();
 
   return (
@@ -23,8 +24,8 @@ function HangUpButton({ onPress }: { onPress: () => void }): ReactElement {
       variant="destructive"
       icon={PhoneOff}
       label={t('calls.hangUp')}
-      disabled={isGuarded}
-      onPress={onPress}
+      disabled={isGuarded || call.status === 'answering'}
+      onPress={hangUp}
     />
   );
 }
@@ -85,7 +86,7 @@ export function CallControls({ call }: { call: Call }): ReactElement {
         disabled={!hasAudio}
         onPress={toggleSpeaker}
       />
-      <HangUpButton onPress={hangUp} />
+      <HangUpButton call={call} />
     </>
   );
 }

@@ -11,7 +11,8 @@ import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { useNow } from '@/hooks/useNow';
 import type { CallFilter } from '@/services/cache/calls';
-import { selectConversation } from '@/stores/inboxStore';
+import { selectConversation, type ConversationTarget } from '@/stores/inboxStore';
+import { hideActionToast } from '@/stores/toastStore';
 
 import { CallRow } from './CallRow';
 import { Button } from '../ui/Button';
@@ -21,6 +22,12 @@ import { LoadError } from '../ui/LoadError';
 
 /** Otherwise a new call would be inserted above the visible rows. */
 const SCROLL_ANCHORING = { disabled: true };
+
+/** Unlike `useOpenConversation`, this stays on the Calls tab. */
+function openInDetailPane(target: ConversationTarget): void {
+  hideActionToast();
+  selectConversation(target);
+}
 
 export function CallList({ filter }: { filter: CallFilter }): ReactElement {
   const { t } = useTranslation();
@@ -55,7 +62,7 @@ export function CallList({ filter }: { filter: CallFilter }): ReactElement {
           {...item}
           now={now}
           hasCallBackLabel={hasCallBackLabel}
-          onOpen={isTablet ? selectConversation : openConversation}
+          onOpen={isTablet ? openInDetailPane : openConversation}
           onCall={startCall}
         />
       )}

@@ -92,7 +92,7 @@ function describeWindowWarning(conversation: Conversation, { t, now }: RowContex
 export function describeInboxRow(row: InboxRow, context: RowContext): RowDescription {
   const { conversation, contact } = row;
   const { firstUnansweredAt, status, unreadCount } = conversation;
-  // An unread row is evidently waiting. Once it is read, only its time can say so.
+  // With `unreadCount` 0, only `time` indicates that the customer waits.
   const showsWait = firstUnansweredAt !== null && (context.isOrderedByWait || unreadCount === 0);
   return {
     name: formatContactName(contact, conversation.channels[0]),

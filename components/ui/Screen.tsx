@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,12 +25,14 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const routeKey = useRoute().key;
+  const isFirstRoute = useNavigationState((state) => state.routes[0]?.key === routeKey);
 
   return (
     <SafeArea>
       <View className="min-h-16 flex-row items-center gap-2 px-3.5 py-2">
         <View className="min-w-touch">
-          {navigation.canGoBack() && (
+          {!isFirstRoute && (
             <IconButton
               icon={ArrowLeft}
               label={t('common.back')}

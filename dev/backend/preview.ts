@@ -19,12 +19,16 @@ export function startExpoServer(): ChildProcess {
   });
 }
 
-/** Serves an optimized export of the dev entry, which loads faster and the same way every time. */
+/** Serves a production export of the dev entry, which loads faster and the same way every time. */
 export async function startStaticPreview(): Promise<void> {
-  await runProcess('expo', ['export', '--platform=web', `--output-dir=${EXPORT_DIRECTORY}`], {
-    cwd: DEV_DIRECTORY,
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  await runProcess(
+    'expo',
+    ['export', '--platform=web', '--no-minify', `--output-dir=${EXPORT_DIRECTORY}`],
+    {
+      cwd: DEV_DIRECTORY,
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
   const server = express()
     .use(express.static(EXPORT_DIRECTORY, { dotfiles: 'allow' }))
     .use((_request, response) => response.sendFile('index.html', { root: EXPORT_DIRECTORY }));

@@ -4,7 +4,7 @@ import type { Contact } from '../models/contact';
 type NamedContact = Pick<Contact, 'name' | 'profileName'>;
 
 const TITLE_PATTERN = /^(dr|prof|med|dipl|ing|dipl\.-ing|mag|mr|mrs|ms|mx|herr|frau)\.?$/i;
-const NAME_PATTERN = /^\p{L}[\p{L}\p{M}'’-]+$/u;
+const NAME_PATTERN = /^(?!['’-])[\p{L}\p{M}'’-]{2,}$/u;
 
 /** Direction marks and zero-width spaces. Joiners are absent: emoji and Persian names need them. */
 const INVISIBLE_PATTERN = /[\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;

@@ -30,7 +30,7 @@ export interface ComposerState extends ReplyRules {
   draft: Draft;
   /** Null for a contact that can only be called. */
   recipient: Recipient | null;
-  /** True while a draft keeps the reply from the recipient that the conversation was opened for. */
+  /** True while the reply draft's recipient overrides `initialRecipient`. */
   isRecipientFromDraft: boolean;
   /** Null unless the reply is an e-mail. */
   subject: string | null;
@@ -75,6 +75,7 @@ export function useComposer({ details, initialRecipient }: ComposerOptions): Com
     draft: drafts[mode],
     recipient,
     isRecipientFromDraft:
+      mode === 'reply' &&
       selectedRecipient === initialRecipient &&
       draftRecipient !== null &&
       !isSameRecipient(draftRecipient, selectedRecipient),
@@ -108,6 +109,7 @@ export function useComposer({ details, initialRecipient }: ComposerOptions): Com
     },
     rewriteMessage(messageDraft) {
       setMode('reply');
+      setSelectedRecipient(messageDraft.recipient);
       saveDraft({
         ...mergeDrafts(drafts.reply, messageDraft),
         recipient: messageDraft.recipient,

@@ -5,6 +5,7 @@ import { deleteContactContract } from '@/domain/callables/contacts';
 import { CONTACT_PURGE_DELAY_DAYS, type Contact } from '@/domain/models/contact';
 import { formatContactName } from '@/lib/formatNames';
 import { requestConfirmation } from '@/stores/confirmationStore';
+import { selectContact } from '@/stores/inboxStore';
 import { showToast } from '@/stores/toastStore';
 
 import { useCacheChangedDocuments } from './useCacheChangedDocuments';
@@ -20,6 +21,7 @@ export function useDeleteContact(contact: Contact): {
   const { mutate, isPending } = useCallable(deleteContactContract, {
     async onSuccess(changes) {
       await cacheChangedDocuments(changes);
+      selectContact(null);
       showToast({ message: t('contacts.delete.done') });
       if (navigation.isFocused()) {
         // The screens beneath may show the contact's conversations.

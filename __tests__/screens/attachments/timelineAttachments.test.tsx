@@ -69,7 +69,7 @@ describe('a photo', () => {
     await waitFor(() => expect(files.downloads).toHaveLength(1));
   });
 
-  it('leaves the device when a colleague deletes the contact', async () => {
+  it('is deleted from the downloads when a colleague deletes the contact', async () => {
     const shop = await showAttachment(PHOTO);
     await waitFor(() => expect(shop.services.files.listKeys('downloads')).toHaveLength(1));
 

@@ -154,7 +154,7 @@ describe('the summary', () => {
     expect(await screen.findByDisplayValue('Wants size 39.')).toBeVisible();
   });
 
-  it('shows the call as ended while its log still rings', async () => {
+  it('shows the call as ended while its log has no endedAt', async () => {
     putCallLog(shop, { outcome: null, endedAt: null, providerCallId: CONNECTED.callId });
 
     expect(await screen.findByText('Call ended')).toBeVisible();

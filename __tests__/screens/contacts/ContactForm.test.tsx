@@ -4,11 +4,11 @@ import { mergeContactsContract, saveContactContract } from '@/domain/callables/c
 import { AppError } from '@/domain/errors';
 
 import { createContactShop, openContactsTab } from './contactShop';
-import { buildTestContact, WHATSAPP_IDENTITY } from '../../support/contacts';
+import { buildMinimalContact, WHATSAPP_IDENTITY } from '../../support/contacts';
 import { CUSTOMER_EMAIL, CUSTOMER_NUMBER } from '../../support/customers';
 import { fillField, pressButton, renderApp } from '../../support/screens/renderApp';
 
-const MARA = buildTestContact({ identities: [WHATSAPP_IDENTITY] });
+const MARA = buildMinimalContact({ identities: [WHATSAPP_IDENTITY] });
 
 async function openNewContactForm(shop) {
   await openContactsTab(shop);
@@ -74,7 +74,7 @@ it("adds a new contact's input to the owner of its number on Merge", async () =>
 });
 
 it('merges the owner of a number into the edited contact, then saves the other input', async () => {
-  const shop = createContactShop(MARA, buildTestContact({ id: 'second', name: 'Second' }));
+  const shop = createContactShop(MARA, buildMinimalContact({ id: 'second', name: 'Second' }));
   shop.services.functions.setHandler(mergeContactsContract, (request) => {
     const changes = { mergedIntoId: request.survivingContactId, deletedAt: Date.now() };
     shop.patchDocument(`contacts/${request.removedContactId}`, changes);

@@ -7,7 +7,7 @@ import { startNextConversation } from '@/domain/rules/routing';
 
 import { createContactShop, openContactsTab } from './contactShop';
 import {
-  buildTestContact,
+  buildMinimalContact,
   EMAIL_IDENTITY,
   PHONE_IDENTITY,
   WHATSAPP_IDENTITY,
@@ -15,8 +15,12 @@ import {
 import { CUSTOMER_NUMBER } from '../../support/customers';
 import { fillField, pressButton, pressElement } from '../../support/screens/renderApp';
 
-const MARA = buildTestContact({ identities: [WHATSAPP_IDENTITY, PHONE_IDENTITY] });
-const JOERG = buildTestContact({ id: 'joerg', name: 'Jörg Müller', identities: [EMAIL_IDENTITY] });
+const MARA = buildMinimalContact({ identities: [WHATSAPP_IDENTITY, PHONE_IDENTITY] });
+const JOERG = buildMinimalContact({
+  id: 'joerg',
+  name: 'Jörg Müller',
+  identities: [EMAIL_IDENTITY],
+});
 
 describe('list', () => {
   it('shows a skeleton until the first sync, and only then the empty state', async () => {

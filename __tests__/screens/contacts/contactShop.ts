@@ -3,7 +3,7 @@ import type { Contact } from '@/domain/models/contact';
 import { getWorkspacePath } from '@/domain/paths';
 import { applyContactEdit, EMPTY_CONTACT_FIELDS } from '@/domain/rules/contactEdit';
 
-import { buildTestContact } from '../../support/contacts';
+import { buildMinimalContact } from '../../support/contacts';
 import { createTestShop, WORKSPACE_ID, type TestShop } from '../../support/fakes/testShop';
 import { pressElement, renderApp } from '../../support/screens/renderApp';
 
@@ -16,7 +16,7 @@ export function createContactShop(...contacts: Contact[]) {
   function saveContact({ contactId, initialFields, fields }) {
     const contact =
       documents.get(getWorkspacePath(WORKSPACE_ID, 'contacts', contactId)) ??
-      buildTestContact({ id: contactId, name: '' });
+      buildMinimalContact({ id: contactId, name: '' });
     if (contact.mergedIntoId !== null) {
       return saveContact({ contactId: contact.mergedIntoId, initialFields, fields });
     }

@@ -1,10 +1,10 @@
 import { applyContactEdit, getContactFields } from '@/domain/rules/contactEdit';
 
-import { buildTestContact, EMAIL_IDENTITY, WHATSAPP_IDENTITY } from '../../support/contacts';
+import { buildMinimalContact, EMAIL_IDENTITY, WHATSAPP_IDENTITY } from '../../support/contacts';
 import { CUSTOMER_EMAIL, CUSTOMER_NUMBER } from '../../support/customers';
 
 it('renames a contact that is named after a replaced address', () => {
-  const contact = buildTestContact({ name: CUSTOMER_NUMBER, identities: [WHATSAPP_IDENTITY] });
+  const contact = buildMinimalContact({ name: CUSTOMER_NUMBER, identities: [WHATSAPP_IDENTITY] });
   const fields = getContactFields(contact);
 
   const edited = applyContactEdit(contact, fields, { ...fields, identities: [EMAIL_IDENTITY] });
@@ -13,7 +13,7 @@ it('renames a contact that is named after a replaced address', () => {
 });
 
 it("combines the agent's tag changes with those of a colleague", () => {
-  const contact = buildTestContact({ tags: ['removed here', 'added there'] });
+  const contact = buildMinimalContact({ tags: ['removed here', 'added there'] });
   const initialFields = { ...getContactFields(contact), tags: ['removed here', 'removed there'] };
   const fields = { ...initialFields, tags: ['removed there', 'added here'] };
 

@@ -5,7 +5,7 @@ import { createEmptyDraft, readDrafts, writeDraft } from '@/services/cache/draft
 import { migrateDatabase } from '@/services/cache/migrations';
 
 import {
-  buildTestContact,
+  buildMinimalContact,
   EMAIL_IDENTITY,
   USER_ID,
   USER_ID_IDENTITY,
@@ -13,7 +13,7 @@ import {
 } from '../../support/contacts';
 import { openTestDatabase } from '../../support/fakes/testDatabase';
 
-const MARA = buildTestContact({
+const MARA = buildMinimalContact({
   profileName: 'Sunflower',
   company: 'Studio Keller',
   tags: ['VIP', 'Order 20-517'],
@@ -61,11 +61,11 @@ it.each([
 ])('finds for the query %j the contacts %j', async (searchQuery, expectedIds) => {
   const database = await createDatabase([
     MARA,
-    buildTestContact({ id: 'mueller', name: 'Jörg Müller-Weiß' }),
-    buildTestContact({ id: 'percent', name: '100% Wool' }),
-    buildTestContact({ id: 'underscore', name: 'shoe_fan' }),
-    buildTestContact({ id: 'apostrophe', name: "Sam O'Neil" }),
-    buildTestContact({ id: 'userId', name: USER_ID, identities: [USER_ID_IDENTITY] }),
+    buildMinimalContact({ id: 'mueller', name: 'Jörg Müller-Weiß' }),
+    buildMinimalContact({ id: 'percent', name: '100% Wool' }),
+    buildMinimalContact({ id: 'underscore', name: 'shoe_fan' }),
+    buildMinimalContact({ id: 'apostrophe', name: "Sam O'Neil" }),
+    buildMinimalContact({ id: 'userId', name: USER_ID, identities: [USER_ID_IDENTITY] }),
   ]);
 
   const contacts = await listContacts(database, { searchQuery });
@@ -74,7 +74,7 @@ it.each([
 });
 
 it.each(['Muller', 'Mueller'])('finds the name %s by the query "Müller"', async (name) => {
-  const database = await createDatabase([buildTestContact({ name })]);
+  const database = await createDatabase([buildMinimalContact({ name })]);
 
   expect(await listContacts(database, { searchQuery: 'Müller' })).toMatchObject([{ name }]);
 });
@@ -91,7 +91,7 @@ it('sorts by name or profile name, with numbers and other scripts last', async (
   ];
   const database = await createDatabase(
     expectedRows.map(([, name, profileName = null], index) =>
-      buildTestContact({ id: `contact-${9 - index}`, name, profileName }),
+      buildMinimalContact({ id: `contact-${9 - index}`, name, profileName }),
     ),
   );
 
@@ -103,7 +103,7 @@ it('sorts by name or profile name, with numbers and other scripts last', async (
 });
 
 it('fills a page without the excluded contact', async () => {
-  const database = await createDatabase([...'abcd'].map((id) => buildTestContact({ id })));
+  const database = await createDatabase([...'abcd'].map((id) => buildMinimalContact({ id })));
 
   const contacts = await listContacts(database, { excludedContactId: 'a', rowLimit: 2 });
 
@@ -134,8 +134,8 @@ it("removes the draft of a deleted contact's first message", async () => {
 it('follows a chain of merges to the surviving contact', async () => {
   const database = await createDatabase([
     MARA,
-    buildTestContact({ id: 'first', mergedIntoId: 'second', deletedAt: 1 }),
-    buildTestContact({ id: 'second', mergedIntoId: MARA.id, deletedAt: 2 }),
+    buildMinimalContact({ id: 'first', mergedIntoId: 'second', deletedAt: 1 }),
+    buildMinimalContact({ id: 'second', mergedIntoId: MARA.id, deletedAt: 2 }),
   ]);
 
   expect(await readContact(database, 'first')).toEqual(MARA);

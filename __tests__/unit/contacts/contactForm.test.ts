@@ -10,7 +10,7 @@ import {
   createContactFormSchema,
 } from '@/lib/contactForm';
 
-import { buildTestContact, EMAIL_IDENTITY, USER_ID_IDENTITY } from '../../support/contacts';
+import { buildMinimalContact, EMAIL_IDENTITY, USER_ID_IDENTITY } from '../../support/contacts';
 import { CUSTOMER_EMAIL, CUSTOMER_NUMBER } from '../../support/customers';
 
 const formSchema = createContactFormSchema('DE');
@@ -18,7 +18,7 @@ const NAMED_VALUES = buildContactFormValues({ ...EMPTY_CONTACT_FIELDS, name: 'Ma
 
 it('returns an untouched form unchanged, although its addresses could not be typed', () => {
   const identities = [USER_ID_IDENTITY, { ...EMAIL_IDENTITY, address: 'root@localhost' }];
-  const fields = getContactFields(buildTestContact({ identities, tags: ['VIP'] }));
+  const fields = getContactFields(buildMinimalContact({ identities, tags: ['VIP'] }));
 
   expect(formSchema.parse(buildContactFormValues(fields))).toEqual(fields);
 });
@@ -63,5 +63,5 @@ it.each([
   [CUSTOMER_EMAIL, CUSTOMER_EMAIL, null],
   ['Mara Test', 'Sunflower', null],
 ])('offers for the name %j and the profile name %j: %j', (name, profileName, expected) => {
-  expect(getAdoptableProfileName(buildTestContact({ name, profileName }))).toBe(expected);
+  expect(getAdoptableProfileName(buildMinimalContact({ name, profileName }))).toBe(expected);
 });

@@ -2,7 +2,7 @@ import { combineContacts, hasConflictingDetails } from '@/domain/rules/contactMe
 import { combineConversations } from '@/domain/rules/conversationMerge';
 
 import {
-  buildTestContact,
+  buildMinimalContact,
   USER_ID,
   USER_ID_IDENTITY,
   WHATSAPP_IDENTITY,
@@ -19,15 +19,15 @@ describe('combineContacts', () => {
     [{}, { company: 'Studio', profileName: 'Mara' }, { company: 'Studio', profileName: 'Mara' }],
     [{ tags: ['VIP'] }, { tags: ['vip', 'B2B'] }, { tags: ['VIP', 'B2B'] }],
   ])('combines %j and %j to %j', (survivor, removed, expected) => {
-    const result = combineContacts(buildTestContact(survivor), buildTestContact(removed));
+    const result = combineContacts(buildMinimalContact(survivor), buildMinimalContact(removed));
 
     expect(result).toMatchObject(expected);
   });
 
   it('joins a WhatsApp user without a number to the number that carries their user id', () => {
     const identity = { ...WHATSAPP_IDENTITY, verified: true, providerUserIds: [USER_ID] };
-    const withNumber = buildTestContact({ identities: [identity] });
-    const withoutNumber = buildTestContact({ identities: [USER_ID_IDENTITY] });
+    const withNumber = buildMinimalContact({ identities: [identity] });
+    const withoutNumber = buildMinimalContact({ identities: [USER_ID_IDENTITY] });
 
     expect(combineContacts(withNumber, withoutNumber).identities).toEqual([identity]);
     expect(combineContacts(withoutNumber, withNumber).identities).toEqual([identity]);
@@ -40,9 +40,9 @@ it.each([
   [{ name: CUSTOMER_NUMBER }, false],
   [{}, false],
 ])('reports whether %j conflicts with a named contact: %s', (fields, expected) => {
-  const contact = buildTestContact({ company: 'Studio' });
+  const contact = buildMinimalContact({ company: 'Studio' });
 
-  expect(hasConflictingDetails(contact, buildTestContact(fields))).toBe(expected);
+  expect(hasConflictingDetails(contact, buildMinimalContact(fields))).toBe(expected);
 });
 
 describe('combineConversations', () => {

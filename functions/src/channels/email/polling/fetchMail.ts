@@ -7,7 +7,7 @@ import type { RawEmail } from '../parsing/parsedEmail';
 /** The announced size up to which mails share one FETCH. */
 export const MAX_DOWNLOAD_BYTES = 4 * 1024 * 1024;
 
-/** After so many interrupted imports of a mail, only its header is imported. */
+/** At this interruption count, only the mail's header is imported. */
 export const MAX_INTERRUPTION_COUNT = 3;
 
 export interface InboxStatus {

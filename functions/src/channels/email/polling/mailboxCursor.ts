@@ -42,7 +42,7 @@ export function createCursor(account: MailAccount, inbox: InboxStatus): MailboxC
   };
 }
 
-/** Starts over by arrival date. Receipts keep the mails that were already imported from doubling. */
+/** Restarts by arrival date. Receipts deduplicate the mails that were already imported. */
 export function startRescan(cursor: MailboxCursor, uidScope: string): MailboxCursor {
   const since = Math.max(cursor.connectedAt, subDays(cursor.caughtUpAt, 1).getTime());
   const rescanSince = startOfSecond(since).getTime();
