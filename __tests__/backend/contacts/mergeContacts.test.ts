@@ -51,7 +51,7 @@ it('joins the two conversations without moving an entry', async () => {
     status: 'open',
     unreadCount: 2,
     channels: ['whatsapp', 'email'],
-    lastEntry: { snippet: 'By e-mail' },
+    lastEntry: { snippet: 'Order 10517 – By e-mail' },
     mergedConversationIds: [whatsapp.conversationId],
   });
   expect(isWhatsappWindowOpen(survivor, CUSTOMER_NUMBER, Date.now())).toBe(true);
