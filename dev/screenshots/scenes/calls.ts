@@ -24,6 +24,11 @@ export const CALL_SEQUENCES: SceneSequence[] = [
       defineScene('log-contact', (app) => app.press('calls.logCall.title')),
       defineScene('log-form', (app) => app.press(/^Aylin/)),
       defineScene('log-offline', (app) => app.setOffline(true)),
+      defineScene('returned', async (app) => {
+        await app.setOffline(false);
+        await app.press('calls.logCall.save');
+        await app.waitForText('calls.list.returned');
+      }),
     ],
   },
   {

@@ -37,6 +37,11 @@ export const COMPOSER_SEQUENCES: SceneSequence[] = [
       defineScene('too-long', (app) =>
         app.fill('composer.replyLabel', 'It ships today. '.repeat(260)),
       ),
+      defineScene('draft-recipient', async (app) => {
+        await app.fill('composer.replyLabel', 'It ships');
+        await app.press('conversation.openContact', 'contacts.reach.label.email');
+        await app.waitForText('composer.draftHasOtherRecipient');
+      }),
       defineScene('offline', async (app) => {
         await app.setOffline(true);
         await app.fill('composer.replyLabel', 'It ships today.');

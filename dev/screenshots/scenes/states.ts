@@ -1,5 +1,8 @@
+import { channelTypeSchema } from '@/domain/models/common';
+import { getChannels } from '@/functions/src/core/collections';
 import type { Route } from '@playwright/test';
 
+import { buildChannel } from '../../seed/builders';
 import { DENY_PERMISSIONS_PARAMETER } from '../../settings';
 import type { AppDriver } from '../AppDriver';
 import {
@@ -87,6 +90,20 @@ export const STATE_SEQUENCES: SceneSequence[] = [
         await app.press(/^Mara Keller/);
       }),
       defineScene('offline', (app) => app.setOffline(true)),
+    ],
+  },
+  {
+    name: 'connected',
+    scenes: [
+      defineScene('empty-inbox', async (app) => {
+        await openEmptyShop(app);
+        const { workspaceId } = app.shop;
+        for (const type of channelTypeSchema.options) {
+          await getChannels(workspaceId).doc(type).set(buildChannel({ type, workspaceId }));
+        }
+        await app.waitForText('inbox.empty.connectedMessage');
+        await app.getText('inbox.empty.title').waitFor({ state: 'hidden' });
+      }),
     ],
   },
   {
